@@ -1,0 +1,79 @@
+"""Connections to PostgreSQL."""
+
+from collections.abc import AsyncIterator, Callable, Mapping, Sequence
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import URL, Executable, Row, make_url
+from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
+    AsyncEngine,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+POOL_SIZE = 8
+POOL_TIMEOUT_SECONDS = 10
+CONNECT_TIMEOUT_SECONDS = 5
+
+AnyRow = Row[*tuple[Any, ...]]
+
+
+@dataclass(frozen=True)
+class Database:
+    """Sessions for transactions, and a cheaper path for reads of a single statement."""
+
+    open_session: Callable[[], AsyncSession]
+    open_read_connection: Callable[[], AbstractAsyncContextManager[AsyncConnection]]
+
+    async def fetch_all(
+        self, statement: Executable, parameters: Mapping[str, Any] | None = None
+    ) -> Sequence[AnyRow]:
+        """Run `statement` in one round trip, holding a connection only for that long."""
+        async with self.open_read_connection() as connection:
+            return (await connection.execute(statement, parameters)).all()
+
+    async def fetch_first(
+        self, statement: Executable, parameters: Mapping[str, Any] | None = None
+    ) -> AnyRow | None:
+        rows = await self.fetch_all(statement, parameters)
+        return rows[0] if rows else None
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_engine(database_url: str, **options: bool | str) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(database_url),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        **options,
+    )
+
+
+@asynccontextmanager
+async def connect_database(database_url: str) -> AsyncIterator[Database]:
+    """Yield a `Database` whose two pools connect on first use and are closed on exit.
+
+    Reads have their own pool, in autocommit mode: they skip the BEGIN and ROLLBACK round trips,
+    and never queue behind a long back-office transaction.
+    """
+    write_engine = create_engine(database_url, pool_pre_ping=True)
+    read_engine = create_engine(
+        database_url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
+    )
+    try:
+        yield Database(
+            async_sessionmaker(write_engine, class_=AsyncSession, expire_on_commit=False),
+            read_engine.connect,
+        )
+    finally:
+        await write_engine.dispose()
+        await read_engine.dispose()
