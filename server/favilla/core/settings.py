@@ -46,7 +46,7 @@ class Settings(DatabaseSettings):
     backoffice_api_key: Secret
     pdf_directory: Path
     public_url: HttpUrl
-    smtp_url: str = Field(repr=False)
+    smtp_url: str = Field(pattern=r"^(smtp|smtps|smtp\+insecure)://", repr=False)
     mail_from: str
     expo_push_url: HttpUrl
     expo_access_token: SecretStr | None = None

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import IntEnum, StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Column, Identity, Index, text
+from sqlalchemy import BigInteger, CheckConstraint, Column, Identity, Index
 from sqlmodel import Field
 
 from favilla.core.tables import Table, default_field, enum_field, now_field
@@ -40,19 +40,19 @@ class OutboxPriority(IntEnum):
     """Lower values are sent first."""
 
     MAIL = 0
-    PERSONAL_PUSH = 1
-    BROADCAST_PUSH = 2
+    NEW_BILL_PUSH = 1
+    OTHER_PUSH = 2
 
 
 class Outbox(Table, table=True):
-    """A push (of `message_id`) or a mail (to `recipient`) that the worker has to send."""
+    """A push (of `message_id`) or a mail (to `recipient`) that the worker has yet to send."""
 
     __table_args__ = (
         CheckConstraint(
             "CASE WHEN kind = 'push' THEN message_id IS NOT NULL ELSE recipient IS NOT NULL END",
             name="target",
         ),
-        Index(None, "priority", "next_attempt_at", postgresql_where=text("completed_at IS NULL")),
+        Index(None, "priority", "next_attempt_at"),
     )
 
     id: int | None = Field(default=None, sa_column=Column(BigInteger, Identity(), primary_key=True))
@@ -66,7 +66,6 @@ class Outbox(Table, table=True):
     attempt_count: int = default_field(0)
     next_attempt_at: datetime = now_field()
     created_at: datetime = now_field()
-    completed_at: datetime | None = None
 
 
 class PushTicket(Table, table=True):

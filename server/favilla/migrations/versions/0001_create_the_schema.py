@@ -422,7 +422,6 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
-        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
             "CASE WHEN kind = 'push' THEN message_id IS NOT NULL ELSE recipient IS NOT NULL END",
             name=op.f("ck_outbox_target"),
@@ -440,5 +439,4 @@ def upgrade() -> None:
         "outbox",
         ["priority", "next_attempt_at"],
         unique=False,
-        postgresql_where=sa.text("completed_at IS NULL"),
     )
