@@ -112,7 +112,15 @@ class FieldError(ApiError):
 
 def document_errors(*status_codes: int) -> dict[int | str, dict[str, Any]]:
     """Return the `responses` argument that documents `status_codes` with `ErrorBody`."""
-    return {status_code: {"model": ErrorBody} for status_code in status_codes}
+    return {
+        status_code: {
+            "model": ErrorBody,
+            "description": " or ".join(
+                code for code in ErrorCode if STATUS_CODES[code] == status_code
+            ),
+        }
+        for status_code in status_codes
+    }
 
 
 def get_field_code(error: Mapping[str, Any]) -> FieldCode:

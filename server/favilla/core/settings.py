@@ -1,9 +1,9 @@
 """Settings, read from the environment or from a `.env` file in the working directory."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
-from limits import parse_many
+from limits import parse
 from pydantic import AfterValidator, BeforeValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
@@ -13,7 +13,7 @@ def _split_commas(value: str | list[str]) -> list[str]:
 
 
 def _check_rate_limit(value: str) -> str:
-    parse_many(value)
+    parse(value)
     return value
 
 
@@ -53,3 +53,4 @@ class Settings(DatabaseSettings):
     cors_origins: CommaSeparated = []
     trusted_proxies: CommaSeparated = []
     auth_rate_limit: Annotated[str, AfterValidator(_check_rate_limit)] = "10/15 minutes"
+    log_level: Literal["debug", "info", "warning", "error"] = "info"

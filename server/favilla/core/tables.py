@@ -7,9 +7,11 @@ from enum import StrEnum
 from typing import Any
 from uuid import uuid4
 
+from pydantic import BaseModel
 from pydantic.alias_generators import to_snake
-from sqlalchemy import Enum, func
+from sqlalchemy import Column, Enum, Select, SQLColumnExpression, func, select
 from sqlalchemy.orm import declared_attr
+from sqlalchemy.sql.base import ReadOnlyColumnCollection
 from sqlmodel import Field, SQLModel
 
 from favilla.core.clock import get_now
@@ -56,3 +58,21 @@ def enum_field(enum: type[StrEnum], default: StrEnum | None = None) -> Any:  # n
     if default is None:
         return Field(sa_type=column_type)
     return Field(default, sa_type=column_type, sa_column_kwargs={"server_default": default.value})
+
+
+def get_columns(table: type[Table]) -> ReadOnlyColumnCollection[str, Column[Any]]:
+    """Return the Core columns of `table`, whose statements skip the ORM's result processing."""
+    return SQLModel.metadata.tables[str(table.__tablename__)].columns
+
+
+def select_fields(
+    table: type[Table], schema: type[BaseModel], **expressions: SQLColumnExpression[Any]
+) -> Select[*tuple[Any, ...]]:
+    """Select the fields of `schema` as plain columns: from `expressions`, or else from `table`."""
+    columns = get_columns(table)
+    return select(
+        *(
+            expressions[name].label(name) if name in expressions else columns[name]
+            for name in schema.model_fields
+        )
+    )
