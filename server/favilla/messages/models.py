@@ -21,6 +21,7 @@ class Message(Table, table=True):
         UniqueConstraint("reference", "account_id"),
         Index(None, "account_id", "sent_at", "id"),
         Index(None, "bill_id", unique=True, postgresql_where=text("bill_id IS NOT NULL")),
+        Index(None, "reading_id", postgresql_where=text("reading_id IS NOT NULL")),
     )
 
     id: UUID = id_field()
@@ -32,4 +33,5 @@ class Message(Table, table=True):
     sent_at: datetime = now_field()
     read_at: datetime | None = None
     bill_id: UUID | None = Field(default=None, foreign_key="bill.id", ondelete="CASCADE")
+    reading_id: UUID | None = Field(default=None, foreign_key="reading.id", ondelete="CASCADE")
     supply_id: UUID | None = Field(default=None, foreign_key="supply.id")

@@ -339,10 +339,14 @@ def upgrade() -> None:
         ),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("bill_id", sa.Uuid(), nullable=True),
+        sa.Column("reading_id", sa.Uuid(), nullable=True),
         sa.Column("supply_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(["account_id"], ["account.id"], name=op.f("fk_message_account_id")),
         sa.ForeignKeyConstraint(
             ["bill_id"], ["bill.id"], name=op.f("fk_message_bill_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reading_id"], ["reading.id"], name=op.f("fk_message_reading_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(["supply_id"], ["supply.id"], name=op.f("fk_message_supply_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_message")),
@@ -362,6 +366,13 @@ def upgrade() -> None:
         ["bill_id"],
         unique=True,
         postgresql_where=sa.text("bill_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_message_reading_id"),
+        "message",
+        ["reading_id"],
+        unique=False,
+        postgresql_where=sa.text("reading_id IS NOT NULL"),
     )
     op.create_table(
         "push_token",
