@@ -12,6 +12,7 @@ from favilla.auth import router as auth
 from favilla.bills import router as bills
 from favilla.core.errors import add_error_handlers, document_errors
 from favilla.messages import router as messages
+from favilla.notifications import events_router
 from favilla.notifications import router as notifications
 from favilla.profiles import router as profiles
 from favilla.readings import router as readings
@@ -40,6 +41,7 @@ def create_customer_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         auth,
     ):
         app.include_router(feature.router, responses=document_errors(413, 422, 500, 503))
+    app.include_router(events_router.router)
     app.include_router(health.router)
     return app
 

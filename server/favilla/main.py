@@ -18,6 +18,7 @@ from favilla.core.middleware import (
 )
 from favilla.core.redis import create_redis
 from favilla.core.settings import Settings
+from favilla.notifications.event_hub import run_event_hub
 
 MAX_BODY_SIZE = 16 * 1024
 
@@ -37,6 +38,7 @@ async def _connect_resources(app: FastAPI) -> AsyncIterator[None]:
     async with (
         connect_database(settings.database_url) as app.state.database,
         create_redis(settings.redis_url) as app.state.redis,
+        run_event_hub(app.state.redis) as app.state.event_hub,
     ):
         yield
 

@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, delete, func, insert, literal, update
+from sqlalchemy import ColumnElement, case, delete, func, insert, inspect, literal, update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -36,7 +36,7 @@ async def enqueue_pushes(session: AsyncSession, *conditions: ColumnElement[bool]
         (col(Message.category) == MessageCategory.NEW_BILL, OutboxPriority.NEW_BILL_PUSH.value),
         else_=OutboxPriority.OTHER_PUSH.value,
     )
-    kind = literal(OutboxKind.PUSH, col(Outbox.kind).type)
+    kind = literal(OutboxKind.PUSH, inspect(Outbox, raiseerr=True).c.kind.type)
     pushes = select(kind, priority, Message.id).where(*conditions)
     await session.exec(insert(Outbox).from_select(["kind", "priority", "message_id"], pushes))
 
