@@ -1,0 +1,59 @@
+import type { ExpoConfig } from 'expo/config';
+
+import packageJson from './package.json';
+
+const APPLICATION_ID = 'it.favilla.app';
+
+const config: ExpoConfig = {
+	name: 'Favilla',
+	slug: 'favilla',
+	scheme: 'favilla',
+	version: packageJson.version,
+	platforms: ['ios', 'android'],
+	orientation: 'portrait',
+	userInterfaceStyle: 'automatic',
+	icon: './assets/icon.png',
+	ios: {
+		bundleIdentifier: APPLICATION_ID,
+		config: { usesNonExemptEncryption: false },
+	},
+	android: {
+		package: APPLICATION_ID,
+		// A backup would copy cached bills and downloaded PDFs off the phone.
+		allowBackup: false,
+		googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+		adaptiveIcon: {
+			foregroundImage: './assets/adaptive-icon-foreground.png',
+			backgroundImage: './assets/adaptive-icon-background.png',
+			monochromeImage: './assets/adaptive-icon-foreground.png',
+		},
+		blockedPermissions: [
+			'android.permission.READ_EXTERNAL_STORAGE',
+			'android.permission.WRITE_EXTERNAL_STORAGE',
+			'android.permission.SYSTEM_ALERT_WINDOW',
+		],
+	},
+	plugins: [
+		'expo-router',
+		'expo-font',
+		['expo-localization', { supportedLocales: ['it', 'en'] }],
+		['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+		['expo-notifications', { icon: './assets/notification-icon.png', color: '#B04A18' }],
+		[
+			'expo-splash-screen',
+			{
+				image: './assets/splash-icon.png',
+				imageWidth: 112,
+				backgroundColor: '#F7F3EC',
+				dark: { image: './assets/splash-icon.png', backgroundColor: '#15110E' },
+			},
+		],
+	],
+	experiments: { typedRoutes: true, reactCompiler: true },
+	extra: {
+		apiUrl: process.env.API_URL,
+		eas: { projectId: process.env.EXPO_PROJECT_ID },
+	},
+};
+
+export default config;
