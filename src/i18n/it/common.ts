@@ -1,0 +1,46 @@
+import type { en } from '../en';
+
+export const common: typeof en.common = {
+	back: 'Indietro',
+	cancel: 'Annulla',
+	close: 'Chiudi',
+	copy: 'Copia {{label}}',
+	copied: 'Copiato',
+	loading: 'Caricamento',
+	save: 'Salva',
+	tryAgain: 'Riprova',
+	showPassword: 'Mostra password',
+	hidePassword: 'Nascondi password',
+	offline: 'Offline',
+	offlineSince: 'Offline – ultimo aggiornamento: {{time}}',
+	loadFailed: 'Caricamento non riuscito',
+	refreshFailed: 'Aggiornamento non riuscito',
+	estimated: 'stima',
+	updatedAt: 'Aggiornamento: {{time}}',
+	tabs: {
+		home: 'Home',
+		bills: 'Bollette',
+		consumption: 'Consumi',
+		messages: 'Messaggi',
+		profile: 'Profilo',
+	},
+	commodity: { electricity: 'Luce', gas: 'Gas' },
+	supplyStatus: { active: 'Attiva', closed: 'Cessata' },
+	billStatus: {
+		unpaid: 'Da pagare',
+		overdue: 'Scaduta',
+		partially_paid: 'Pagata in parte',
+		paid: 'Pagata',
+		credit: 'A credito',
+		nothing_due: 'Nulla da pagare',
+	},
+	crash: {
+		title: 'Qualcosa è andato storto',
+		message: 'Non è stato possibile mostrare questa schermata. I tuoi dati sono al sicuro.',
+	},
+	notFound: {
+		title: 'Pagina non trovata',
+		message: 'Questo link non porta a nessuna pagina di Favilla.',
+		action: 'Vai alla Home',
+	},
+};
