@@ -1,0 +1,46 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import House from 'lucide-react-native/icons/house';
+import Mail from 'lucide-react-native/icons/mail';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import type { ColorValue } from 'react-native';
+
+import { TabBar } from '@/src/components/layout/tab-bar';
+
+function createTabOptions(title: string, TabIcon: LucideIcon) {
+	return {
+		title,
+		tabBarIcon: ({ color, size }: { color: ColorValue; size: number }) => (
+			<TabIcon color={color} size={size} />
+		),
+	};
+}
+
+export default function TabsLayout() {
+	const { t } = useTranslation();
+
+	return (
+		<Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+			<Tabs.Screen name="index" options={createTabOptions(t('common.tabs.home'), House)} />
+			<Tabs.Screen
+				name="bills"
+				options={createTabOptions(t('common.tabs.bills'), ReceiptText)}
+			/>
+			<Tabs.Screen
+				name="consumption"
+				options={createTabOptions(t('common.tabs.consumption'), ChartColumn)}
+			/>
+			<Tabs.Screen
+				name="messages"
+				options={createTabOptions(t('common.tabs.messages'), Mail)}
+			/>
+			<Tabs.Screen
+				name="profile"
+				options={createTabOptions(t('common.tabs.profile'), UserRound)}
+			/>
+		</Tabs>
+	);
+}

@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import { TabScreen } from '@/src/components/layout/screens';
+
+export default function HomeScreen() {
+	const { t } = useTranslation();
+
+	return <TabScreen title={t('common.tabs.home')} />;
+}

@@ -1,0 +1,47 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type HeaderProps, StackHeader, TabHeader } from './headers';
+import { PullToRefresh } from './pull-to-refresh';
+
+/** Keeps the focused field's error line above the keyboard as well. */
+const KEYBOARD_CLEARANCE = 72;
+
+/** A tab with scrolling content and pull to refresh. A list tab uses `TabHeader` directly. */
+export function TabScreen({ children, ...header }: PropsWithChildren<HeaderProps>) {
+	return (
+		<View className="flex-1">
+			<TabHeader {...header} />
+			<ScrollView refreshControl={<PullToRefresh />} contentContainerStyle={{ flexGrow: 1 }}>
+				<View className="grow gap-3 px-4 pb-6">{children}</View>
+			</ScrollView>
+		</View>
+	);
+}
+
+/** Scrolling content that stays clear of the keyboard and the home indicator. */
+export function ScrollingContent({ children }: PropsWithChildren) {
+	const insets = useSafeAreaInsets();
+
+	return (
+		<KeyboardAwareScrollView
+			bottomOffset={KEYBOARD_CLEARANCE}
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + 24 }}
+		>
+			<View className="grow gap-3 px-4 pt-1">{children}</View>
+		</KeyboardAwareScrollView>
+	);
+}
+
+/** A pushed screen: a detail page or a form. */
+export function StackScreen({ children, ...header }: PropsWithChildren<HeaderProps>) {
+	return (
+		<View className="flex-1">
+			<StackHeader {...header} />
+			<ScrollingContent>{children}</ScrollingContent>
+		</View>
+	);
+}
