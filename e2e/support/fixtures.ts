@@ -1,0 +1,44 @@
+import { expect, type Page, test as baseTest } from '@playwright/test';
+
+import { API_URL } from './addresses';
+import { createBackOffice, PASSWORD } from './back-office';
+
+export const test = baseTest.extend<{ backOffice: ReturnType<typeof createBackOffice> }>({
+	backOffice: ({ request }, provide) => provide(createBackOffice(request)),
+	page: async ({ page }, provide) => {
+		const uncaughtErrors: Error[] = [];
+		page.on('pageerror', (error) => uncaughtErrors.push(error));
+		await provide(page);
+		expect(uncaughtErrors).toEqual([]);
+	},
+});
+
+/** Opens `path` with a stored session, as a launch after an earlier sign-in does. */
+export async function launchSignedIn(
+	page: Page,
+	login: { email: string; password?: string },
+	path = '/'
+) {
+	const response = await page.request.post(`${API_URL}/auth/login`, {
+		data: { email: login.email, password: login.password ?? PASSWORD },
+	});
+	await expect(response).toBeOK();
+
+	// Any static file gives access to the preview's storage without starting the app.
+	await page.goto('/metadata.json');
+	await page.evaluate(
+		({ token, accountId }) => {
+			localStorage.setItem('preview.session-token', token);
+			localStorage.setItem(
+				'favilla.account',
+				JSON.stringify({ state: { accountId }, version: 1 })
+			);
+		},
+		await response.json()
+	);
+	await page.goto(path);
+}
+
+export async function openTab(page: Page, name: string) {
+	await page.getByRole('tablist').last().getByRole('tab', { name }).click();
+}
