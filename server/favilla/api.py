@@ -9,6 +9,7 @@ from starlette.types import Lifespan
 
 from favilla import health
 from favilla.auth import router as auth
+from favilla.auth.reset_page import router as reset_page
 from favilla.bills import router as bills
 from favilla.core.errors import add_error_handlers, document_errors
 from favilla.messages import router as messages
@@ -43,6 +44,7 @@ def create_customer_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         app.include_router(feature.router, responses=document_errors(413, 422, 500, 503))
     app.include_router(events_router.router)
     app.include_router(health.router)
+    app.include_router(reset_page.router)
     return app
 
 

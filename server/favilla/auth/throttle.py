@@ -33,7 +33,6 @@ class Action(StrEnum):
     LOG_IN = "log_in"
     REGISTER = "register"
     REQUEST_RESET = "request_reset"
-    RESET = "reset"
     CONFIRM_IDENTITY = "confirm_identity"
 
 
