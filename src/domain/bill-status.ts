@@ -30,3 +30,11 @@ export function getDisplayStatus(bill: Bill, today: CalendarDate): DisplayStatus
 	if (bill.status === 'partially_paid') return 'partially_paid';
 	return isPastDue(bill, today) ? 'overdue' : 'unpaid';
 }
+
+/** Returns the date of a direct debit that is still to come, or is due today. */
+export function getUpcomingDebitDate(bill: Bill, today: CalendarDate): CalendarDate | null {
+	const { directDebitDate } = bill;
+	return isOutstanding(bill) && directDebitDate !== null && directDebitDate >= today
+		? directDebitDate
+		: null;
+}

@@ -1,0 +1,58 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Bill, Supply } from '@/src/api/generated';
+import { CommodityIcon } from '@/src/components/supplies/commodity-icon';
+import { PressableCard } from '@/src/components/ui/card';
+import { Icon } from '@/src/components/ui/icon';
+import { Row } from '@/src/components/ui/row';
+import { Text } from '@/src/components/ui/text';
+import { getDisplayStatus } from '@/src/domain/bill-status';
+import { UNITS } from '@/src/domain/sites';
+import { useBillWording } from '@/src/hooks/use-bill-wording';
+import { useFormatters } from '@/src/hooks/use-language';
+import { useToday } from '@/src/hooks/use-today';
+import { BRAND_GRADIENT } from '@/src/theme/brand';
+
+import { BillStatusBadge } from './bill-status-badge';
+
+export function LatestBillCard({ bill, supply }: { bill: Bill; supply: Supply }) {
+	const { t } = useTranslation();
+	const { formatMoney, formatQuantity } = useFormatters();
+	const today = useToday();
+	const { period, paymentLine, remainderLine } = useBillWording(bill);
+	const consumption = `${formatQuantity(bill.consumptionQty)} ${UNITS[supply.commodity]}`;
+
+	return (
+		<PressableCard onPress={() => router.push(`/bills/${bill.id}`)}>
+			<LinearGradient colors={BRAND_GRADIENT} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }}>
+				<View className="px-[18px] py-4">
+					<View className="mb-2 flex-row flex-wrap items-center justify-between gap-2">
+						<Text variant="label" color="onBrandMuted">
+							{t('bills.latest')}
+						</Text>
+						<BillStatusBadge status={getDisplayStatus(bill, today)} />
+					</View>
+					<Text variant="amount" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
+						{formatMoney(bill.amountCents)}
+					</Text>
+					{remainderLine !== null && (
+						<Text weight="semibold" color="onBrand">
+							{remainderLine}
+						</Text>
+					)}
+					<Text color="onBrandMuted">{paymentLine}</Text>
+				</View>
+			</LinearGradient>
+			<Row
+				title={t(`common.commodity.${supply.commodity}`)}
+				subtitle={`${period} · ${consumption}`}
+				leading={<CommodityIcon commodity={supply.commodity} />}
+				trailing={<Icon icon={ChevronRight} size={18} />}
+			/>
+		</PressableCard>
+	);
+}

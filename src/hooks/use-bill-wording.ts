@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Bill } from '@/src/api/generated';
+import {
+	getDisplayStatus,
+	getOutstandingCents,
+	getUpcomingDebitDate,
+	isOutstanding,
+} from '@/src/domain/bill-status';
+import { countDaysBetween, getRomeDate } from '@/src/domain/calendar';
+import { capitalize } from '@/src/utils/formatters';
+
+import { useFormatters } from './use-language';
+import { useToday } from './use-today';
+
+type BillWording = {
+	/** "Nov – Dec 2026" */
+	period: string;
+	/** "Due 26 Jan · in 15 days". A bill that asks for no money gives its issue date. */
+	dueLine: string;
+	/** The payment date or the upcoming direct debit when the bill has one, or else `dueLine`. */
+	paymentLine: string;
+	/** "€20.00 left to pay", for a partially paid bill only. */
+	remainderLine: string | null;
+};
+
+/** Returns the lines that describe `bill` in the same words on every screen. */
+export function useBillWording(bill: Bill): BillWording {
+	const { t } = useTranslation();
+	const { formatDay, formatMoney, formatMonthRange } = useFormatters();
+	const today = useToday();
+
+	function getDueLine(): string {
+		if (bill.amountCents <= 0) {
+			return t('bills.due.issued', { date: formatDay(bill.issueDate, today) });
+		}
+		const date = formatDay(bill.dueDate, today);
+		if (!isOutstanding(bill)) return t('bills.due.settled', { date });
+
+		const dayCount = countDaysBetween(today, bill.dueDate);
+		if (dayCount === 0) return t('bills.due.today');
+		return t(dayCount > 0 ? 'bills.due.upcoming' : 'bills.due.late', {
+			date,
+			count: Math.abs(dayCount),
+		});
+	}
+
+	function getPaymentLine(): string | null {
+		if (getDisplayStatus(bill, today) === 'paid' && bill.paidAt !== null) {
+			const paymentDate = getRomeDate(new Date(bill.paidAt));
+			return t('bills.due.paid', { date: formatDay(paymentDate, today) });
+		}
+		const debitDate = getUpcomingDebitDate(bill, today);
+		return debitDate && t('bills.due.debit', { date: formatDay(debitDate, today) });
+	}
+
+	const dueLine = getDueLine();
+
+	return {
+		period: capitalize(formatMonthRange(bill.periodFrom, bill.periodTo)),
+		dueLine,
+		paymentLine: getPaymentLine() ?? dueLine,
+		remainderLine:
+			isOutstanding(bill) && bill.paidCents > 0
+				? t('bills.leftToPay', { amount: formatMoney(getOutstandingCents(bill)) })
+				: null,
+	};
+}
