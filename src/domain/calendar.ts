@@ -2,6 +2,7 @@ import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 
 /**
@@ -30,6 +31,14 @@ export function getLocalDate(instant: Date): CalendarDate {
 
 export function getYear(date: CalendarDate): number {
 	return Number(date.slice(0, 4));
+}
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+	return `${date.slice(0, 7)}-01`;
+}
+
+export function getMonthEnd(date: CalendarDate): CalendarDate {
+	return getLocalDate(lastDayOfMonth(parseISO(date)));
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {

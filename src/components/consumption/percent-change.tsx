@@ -1,0 +1,33 @@
+import Minus from 'lucide-react-native/icons/minus';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { View } from 'react-native';
+
+import { Icon } from '@/src/components/ui/icon';
+import { Text } from '@/src/components/ui/text';
+import { useFormatters } from '@/src/hooks/use-language';
+
+const ICON_SIZES = { caption: 14, subtitle: 18 };
+
+function getAppearance(percent: number) {
+	if (percent > 0) return { icon: TrendingUp, color: 'warning' } as const;
+	if (percent < 0) return { icon: TrendingDown, color: 'success' } as const;
+	return { icon: Minus, color: 'muted' } as const;
+}
+
+type PercentChangeProps = { percent: number | null; variant?: keyof typeof ICON_SIZES };
+
+/** A trend icon and a signed percentage, or "—" when `percent` is null. */
+export function PercentChange({ percent, variant = 'caption' }: PercentChangeProps) {
+	const { formatPercentChange } = useFormatters();
+	const { icon, color } = getAppearance(percent ?? 0);
+
+	return (
+		<View className="flex-row items-center gap-1">
+			{percent !== null && <Icon icon={icon} color={color} size={ICON_SIZES[variant]} />}
+			<Text variant={variant} weight="semibold" color={color} className="shrink">
+				{percent === null ? '—' : formatPercentChange(percent)}
+			</Text>
+		</View>
+	);
+}
