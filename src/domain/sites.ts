@@ -16,17 +16,38 @@ export type Site = {
 	supplies: Supply[];
 };
 
-/** Ignores case, spacing and commas, which differ between electricity and gas records. */
-export function getSiteId(supply: Supply): string {
-	return supply.address
+/** Drops case, accents, spacing and punctuation, which differ between records of one address. */
+function normalizeText(text: string): string {
+	return text
+		.normalize('NFD')
 		.toLowerCase()
-		.replace(/[\s,.]+/g, ' ')
+		.replace(/[\u0300-\u036f]/g, '')
+		.replace(/[\s,.'’]+/g, ' ')
 		.trim();
+}
+
+export function getSiteId(supply: Supply): string {
+	return normalizeText(supply.address);
+}
+
+/** "POD IT001E12345678" */
+export function formatPointCode(supply: Supply): string {
+	return `${POINT_CODE_NAMES[supply.commodity]} ${supply.pointCode}`;
 }
 
 /** Returns the street and number: "Via Roma 1" of "Via Roma 1, 00100 Roma" or "Via Roma, 1, Roma". */
 export function getStreet(address: string): string {
 	return address.split(/,(?!\s*\d{1,4}(?!\d))/)[0]?.trim() ?? address;
+}
+
+/** Returns what follows the street, "00100 Roma", or undefined when `address` is only a street. */
+export function getLocality(address: string): string | undefined {
+	return (
+		address
+			.trim()
+			.slice(getStreet(address).length)
+			.replace(/^[\s,]+/, '') || undefined
+	);
 }
 
 function compareSupplies(first: Supply, second: Supply): number {
@@ -55,4 +76,14 @@ export function groupSites(supplies: readonly Supply[]): Site[] {
 		(first, second) =>
 			Number(second.isActive) - Number(first.isActive) || first.id.localeCompare(second.id)
 	);
+}
+
+/** Returns the sites whose address or point codes contain every word of `query`. */
+export function searchSites(sites: readonly Site[], query: string): Site[] {
+	const words = normalizeText(query).split(' ');
+
+	return sites.filter((site) => {
+		const text = normalizeText([site.address, ...site.supplies.map(formatPointCode)].join(' '));
+		return words.every((word) => text.includes(word));
+	});
 }

@@ -14,11 +14,24 @@ type PickerChipProps = {
 	onPress: () => void;
 	icon?: LucideIcon;
 	isHighlighted?: boolean;
+	/** Drops the border, background and padding. */
+	isPlain?: boolean;
 };
 
 /** A pill that shows the current selection and opens a picker. */
-export function PickerChip({ name, label, onPress, icon, isHighlighted = false }: PickerChipProps) {
+export function PickerChip({
+	name,
+	label,
+	onPress,
+	icon,
+	isHighlighted = false,
+	isPlain = false,
+}: PickerChipProps) {
 	const color = isHighlighted ? 'accent' : 'text';
+	const pillClassName = clsx(
+		'rounded-full border px-3.5',
+		isHighlighted ? 'border-accent bg-accent-soft' : 'border-border bg-surface'
+	);
 
 	return (
 		<Pressable
@@ -26,8 +39,8 @@ export function PickerChip({ name, label, onPress, icon, isHighlighted = false }
 			aria-label={`${name}: ${label}`}
 			onPress={onPress}
 			className={clsx(
-				'min-h-11 shrink flex-row items-center gap-1.5 rounded-full border px-3.5 active:opacity-70',
-				isHighlighted ? 'border-accent bg-accent-soft' : 'border-border bg-surface'
+				'min-h-11 shrink flex-row items-center gap-1.5 active:opacity-70',
+				!isPlain && pillClassName
 			)}
 		>
 			{icon && <Icon icon={icon} color="accent" size={16} />}
