@@ -5,6 +5,7 @@ from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from dataclasses import dataclass
 from typing import Any
 
+from pydantic_core import from_json
 from sqlalchemy import URL, Executable, Row, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncConnection,
@@ -53,6 +54,7 @@ def create_engine(database_url: str, **options: bool | str) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         **options,
     )
