@@ -1,29 +1,39 @@
-import { useState } from 'react';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { logIn } from '@/src/api/generated';
-import { startSession } from '@/src/api/session';
+import { SignInForm } from '@/src/components/auth/sign-in-form';
 import { ScrollingContent } from '@/src/components/layout/screens';
 import { Button } from '@/src/components/ui/button';
 import { Logo } from '@/src/components/ui/logo';
-import { TextField } from '@/src/components/ui/text-field';
-import { useServices } from '@/src/services/services-context';
+import { Text } from '@/src/components/ui/text';
 
 export default function SignInScreen() {
-	const services = useServices();
-	const [email, setEmail] = useState('');
-	const [password, setPassword] = useState('');
-
-	async function signIn() {
-		const { data } = await logIn({ body: { email, password } });
-		await startSession(services, data);
-	}
+	const { t } = useTranslation();
 
 	return (
 		<ScrollingContent>
-			<Logo />
-			<TextField label="E-mail" value={email} onChangeText={setEmail} />
-			<TextField label="Password" isPassword value={password} onChangeText={setPassword} />
-			<Button label="Sign in" onPress={signIn} />
+			<View className="grow px-2">
+				<View className="max-h-12 min-h-4 grow" />
+				<Logo />
+				<Text role="heading" variant="title" className="mt-4">
+					Favilla
+				</Text>
+				<Text variant="heading" weight="regular" color="muted" className="mb-8 mt-1">
+					{t('auth.signIn.tagline')}
+				</Text>
+				<SignInForm />
+				<View className="grow justify-end gap-2.5 pt-6">
+					<Text variant="caption" color="muted" className="text-center">
+						{t('auth.signIn.firstTime')}
+					</Text>
+					<Button
+						label={t('auth.register.title')}
+						variant="secondary"
+						onPress={() => router.navigate('/register')}
+					/>
+				</View>
+			</View>
 		</ScrollingContent>
 	);
 }

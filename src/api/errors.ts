@@ -22,3 +22,9 @@ export function getErrorCode(error: unknown): ApiErrorCode {
 export function getFieldErrors(error: unknown): NonNullable<ErrorBody['fields']> {
 	return (isAxiosError<Partial<ErrorBody> | null>(error) && error.response?.data?.fields) || {};
 }
+
+/** Returns the `Retry-After` header in minutes, rounded up, or null when the response has none. */
+export function getRetryAfterMinutes(error: unknown): number | null {
+	const seconds = isAxiosError(error) ? Number(error.response?.headers['retry-after']) : 0;
+	return seconds > 0 ? Math.ceil(seconds / 60) : null;
+}

@@ -32,6 +32,12 @@ export const common = {
 		credit: 'Credit',
 		nothing_due: 'Nothing to pay',
 	},
+	unsavedChanges: {
+		title: 'Leave without saving?',
+		message: 'What you entered here will be lost.',
+		discard: 'Discard changes',
+		keep: 'Keep editing',
+	},
 	crash: {
 		title: 'Something went wrong',
 		message: 'Favilla could not show this screen. Your data is safe.',

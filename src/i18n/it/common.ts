@@ -34,6 +34,12 @@ export const common: typeof en.common = {
 		credit: 'A credito',
 		nothing_due: 'Nulla da pagare',
 	},
+	unsavedChanges: {
+		title: 'Vuoi uscire senza salvare?',
+		message: 'I dati che hai inserito andranno persi.',
+		discard: 'Esci senza salvare',
+		keep: 'Continua a modificare',
+	},
 	crash: {
 		title: 'Qualcosa è andato storto',
 		message: 'Non è stato possibile mostrare questa schermata. I tuoi dati sono al sicuro.',
