@@ -15,10 +15,12 @@ const config: ExpoConfig = {
 	icon: './assets/icon.png',
 	ios: {
 		bundleIdentifier: APPLICATION_ID,
+		buildNumber: '1',
 		config: { usesNonExemptEncryption: false },
 	},
 	android: {
 		package: APPLICATION_ID,
+		versionCode: 1,
 		// A backup would copy cached bills and downloaded PDFs off the phone.
 		allowBackup: false,
 		googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
