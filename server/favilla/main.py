@@ -9,6 +9,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from favilla.api import create_customer_api
+from favilla.backoffice.http.api import create_backoffice_api
 from favilla.core.database import connect_database
 from favilla.core.logging import configure_logging
 from favilla.core.middleware import (
@@ -28,6 +29,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     configure_logging(settings.log_level)
     app = create_customer_api(lifespan=_connect_resources)
     app.state.settings = settings
+    app.mount("/backoffice", create_backoffice_api(app.state))
     _add_middleware(app, settings)
     return app
 

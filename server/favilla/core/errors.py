@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from enum import StrEnum
 from typing import Any
 
+import psycopg
 import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
@@ -83,7 +84,14 @@ _PYDANTIC_FIELD_CODES = {
     **{code.value: code for code in FieldCode},
 }
 
-OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError, RedisError)
+OUTAGE_ERRORS = (
+    exc.OperationalError,
+    exc.InterfaceError,
+    exc.TimeoutError,
+    # COPY bypasses SQLAlchemy, so its errors are the driver's own.
+    psycopg.OperationalError,
+    RedisError,
+)
 
 
 class ApiError(Exception):

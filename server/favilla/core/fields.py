@@ -12,20 +12,20 @@ MAX_CODE_LENGTH = 64
 MAX_EMAIL_LENGTH = 254
 
 
-def _remove_spaces(value: str) -> str:
+def remove_spaces(value: str) -> str:
     return "".join(value.split()).upper()
 
 
 def _normalize_tax_id(value: str) -> str:
     """Drop the country prefix of a VAT number, but not the first letters of a tax code."""
-    return re.sub(r"^IT(?=[0-9]{11}$)", "", _remove_spaces(value))
+    return re.sub(r"^IT(?=[0-9]{11}$)", "", remove_spaces(value))
 
 
 def _normalize_phone(value: str) -> str:
     return re.sub(r"[\s.-]", "", value)
 
 
-def _match(normalize: Callable[[str], str], pattern: str, message: str) -> AfterValidator:
+def match_pattern(normalize: Callable[[str], str], pattern: str, message: str) -> AfterValidator:
     compiled_pattern = re.compile(pattern)
 
     def validate(value: str) -> str:
@@ -52,26 +52,31 @@ def limit_line(max_length: int) -> StringConstraints:
     )
 
 
-_Code = Annotated[str, Field(max_length=MAX_CODE_LENGTH)]
+Code = Annotated[str, Field(max_length=MAX_CODE_LENGTH)]
 
 CustomerCode = Annotated[
-    _Code, _match(_remove_spaces, r"[A-Z0-9-]{1,32}", "is not 1 to 32 letters, digits or dashes")
+    Code,
+    match_pattern(remove_spaces, r"[A-Z0-9-]{1,32}", "is not 1 to 32 letters, digits or dashes"),
 ]
 # Any of the 16 positions may hold a letter (omocodia). The 11 digits are those of a company, so
 # this type also accepts a VAT number.
 TaxCode = Annotated[
-    _Code,
-    _match(_normalize_tax_id, r"[A-Z0-9]{16}|[0-9]{11}", "is not 16 characters or 11 digits"),
+    Code,
+    match_pattern(
+        _normalize_tax_id, r"[A-Z0-9]{16}|[0-9]{11}", "is not 16 characters or 11 digits"
+    ),
 ]
-VatNumber = Annotated[_Code, _match(_normalize_tax_id, r"[0-9]{11}", "is not 11 digits")]
+VatNumber = Annotated[Code, match_pattern(_normalize_tax_id, r"[0-9]{11}", "is not 11 digits")]
 Phone = Annotated[
-    _Code,
-    _match(_normalize_phone, r"\+?[0-9]{6,15}", "is not 6 to 15 digits with an optional leading +"),
+    Code,
+    match_pattern(
+        _normalize_phone, r"\+?[0-9]{6,15}", "is not 6 to 15 digits with an optional leading +"
+    ),
 ]
 PointCode = Annotated[
-    _Code,
-    _match(
-        _remove_spaces,
+    Code,
+    match_pattern(
+        remove_spaces,
         r"IT[0-9]{3}E[A-Z0-9]{8,9}|[0-9]{14}",
         "is not a POD (IT, 3 digits, E, 8 or 9 characters) or a PDR (14 digits)",
     ),

@@ -1,0 +1,108 @@
+"""Reads a delimited text file as a header and a stream of numbered records."""
+
+import csv
+import re
+from collections.abc import Collection, Iterator
+from contextlib import suppress
+from dataclasses import dataclass
+from functools import partial
+from itertools import filterfalse
+from pathlib import Path
+from typing import TextIO
+
+import charset_normalizer
+
+from favilla.backoffice.limits import MAX_LINE_LENGTH
+
+ENCODINGS = ["utf_8", "cp1252", "utf_16"]
+ENCODING_SAMPLE_BYTES = 1_000_000
+DELIMITERS = ",;\t"
+MAX_HEADER_LINE = 20
+
+
+class UnreadableFileError(Exception):
+    """The file is not a table, so no row of it can be trusted."""
+
+
+@dataclass(frozen=True)
+class Table:
+    delimiter: str
+    column_names: list[str]
+    records: Iterator[tuple[int, list[str]]]
+    """Line number and stripped cells of each record that has a value."""
+
+
+def detect_encoding(path: Path) -> str:
+    # The sample is the first block that is not ASCII: a large file's first accent may be anywhere.
+    with path.open("rb") as file:
+        blocks = iter(
+            lambda: file.read(ENCODING_SAMPLE_BYTES) + file.readline(MAX_LINE_LENGTH), b""
+        )
+        sample = next(filterfalse(bytes.isascii, blocks), b"")
+    # In UTF-16 a final 0x0A byte is half of a character.
+    match = charset_normalizer.from_bytes(
+        sample.removesuffix(b"\n"), cp_isolation=ENCODINGS, threshold=100
+    ).best()
+    if match is None:
+        raise UnreadableFileError("is not UTF-8 or Windows-1252 text; save it as CSV")
+    return match.encoding
+
+
+def read_table(file: TextIO, key_columns: Collection[str]) -> Table:
+    """Skip any title lines: the header is the first line that names all `key_columns`."""
+    lines = read_lines(file)
+    for line_number, line in zip(range(1, MAX_HEADER_LINE + 1), lines, strict=False):
+        delimiter, column_names = split_header(line)
+        missing_columns = [name for name in key_columns if name not in column_names]
+        if not missing_columns:
+            return Table(delimiter, column_names, read_records(lines, delimiter, line_number))
+    raise UnreadableFileError(
+        f"has no header with the columns {', '.join(key_columns)} "
+        f"in its first {MAX_HEADER_LINE} lines"
+    )
+
+
+def read_lines(file: TextIO) -> Iterator[str]:
+    try:
+        for line_number, line in enumerate(iter(partial(file.readline, MAX_LINE_LENGTH), ""), 1):
+            if len(line) == MAX_LINE_LENGTH:
+                raise UnreadableFileError(
+                    f"line {line_number} reaches the limit of {MAX_LINE_LENGTH:,} characters"
+                )
+            yield line
+    except UnicodeError as error:
+        raise UnreadableFileError(f"mixes text encodings; save it as UTF-8 ({error})") from error
+
+
+def split_header(line: str) -> tuple[str, list[str]]:
+    """Return the delimiter of `line` and its cells in snake case, up to the last named one."""
+    with suppress(csv.Error):
+        line = line.removeprefix("\N{BYTE ORDER MARK}")
+        delimiter = csv.Sniffer().sniff(line, DELIMITERS).delimiter
+        cells = next(csv.reader([line], delimiter=delimiter, skipinitialspace=True))
+        names = [normalize_column_name(cell) for cell in cells]
+        while names and not names[-1]:
+            names.pop()
+        return delimiter, names
+    return "", []
+
+
+def normalize_column_name(cell: str) -> str:
+    words = re.sub(r"(?<=[a-z0-9])(?=[A-Z])", " ", cell).lower()
+    return "_".join(re.findall(r"[^\W_]+", words))
+
+
+def read_records(
+    lines: Iterator[str], delimiter: str, header_line_number: int
+) -> Iterator[tuple[int, list[str]]]:
+    # Without strict, an unclosed quote would turn the rest of the file into one cell.
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
+    line_number = header_line_number + 1
+    try:
+        for record in reader:
+            cells = [cell.strip() for cell in record]
+            if any(cells):
+                yield line_number, cells
+            line_number = header_line_number + reader.line_num + 1
+    except csv.Error as error:
+        raise UnreadableFileError(f"line {line_number} has unbalanced quotes ({error})") from error

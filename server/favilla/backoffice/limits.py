@@ -1,0 +1,11 @@
+"""The limits of the back-office interfaces. docs/back-office.md lists them."""
+
+MAX_BATCH_ROWS = 1_000
+MAX_BODY_BYTES = 20_000_000
+MAX_PDF_BYTES = 10_000_000
+MAX_LINE_LENGTH = 64_000
+MAX_REPORTED_ERRORS = 50
+MAX_MESSAGE_BODY_LENGTH = 10_000
+MAX_CENTS = 999_999_999
+MIN_YEAR = 1900
+MAX_YEAR = 2199

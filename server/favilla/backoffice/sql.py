@@ -1,0 +1,49 @@
+"""The PostgreSQL features that the import needs beyond the ORM."""
+
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager
+from typing import Any, cast
+
+import psycopg
+from sqlalchemy import CursorResult, func, text
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from favilla.core.database import AnyRow
+
+CHUNK_ROWS = 5_000
+
+
+async def run_sql(
+    session: AsyncSession, statement: str, **parameters: object
+) -> CursorResult[*tuple[Any, ...]]:
+    connection = await session.connection()
+    return await connection.execute(text(statement), parameters)
+
+
+async def stream_chunks(
+    session: AsyncSession, query: str, **parameters: object
+) -> AsyncIterator[Sequence[AnyRow]]:
+    """Yield the rows of `query` through a server-side cursor, so that memory stays bounded."""
+    connection = await session.connection()
+    async with connection.stream(text(query), parameters) as result:
+        async for chunk in result.partitions(CHUNK_ROWS):
+            yield chunk
+
+
+@asynccontextmanager
+async def open_copy(session: AsyncSession, target: str) -> AsyncIterator[psycopg.AsyncCopy]:
+    """Start a COPY into `target`, a table with an optional column list."""
+    pooled_connection = await (await session.connection()).get_raw_connection()
+    connection = cast(psycopg.AsyncConnection, pooled_connection.driver_connection)
+    async with connection.cursor() as cursor, cursor.copy(f"COPY {target} FROM STDIN") as copy:
+        yield copy
+
+
+async def lock_table(session: AsyncSession, table_name: str) -> None:
+    """Wait for the other back-office transactions that write `table_name`.
+
+    Taking turns rules out deadlocks and duplicates. The lock is advisory, so it never delays a
+    customer, and it ends with the transaction.
+    """
+    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext(table_name))))
