@@ -208,20 +208,26 @@ COMMUNICATIONS = {
     "demo-maintenance": (
         12,
         "Planned maintenance",
-        "The local distributor is renewing the line in your street. Power will be off from 09:00 "
-        "to 11:00 on the day shown on the notice at your door.\n\nYou do not need to be at home.",
+        (
+            "The local distributor is renewing the line in your street. Power will be off from 09:00 "
+            "to 11:00 on the day shown on the notice at your door.\n\nYou do not need to be at home."
+        ),
     ),
     "demo-support-hours": (
         33,
         "Support is now open on Saturdays",
-        "You can reach us from 08:00 to 20:00 on weekdays, and now also from 09:00 to 13:00 on "
-        "Saturdays.",
+        (
+            "You can reach us from 08:00 to 20:00 on weekdays, and now also from 09:00 to 13:00 on "
+            "Saturdays."
+        ),
     ),
     "demo-scam-calls": (
         71,
         "Beware of scam calls",
-        "We never phone to ask for your password, your IBAN or your POD and PDR codes. If someone "
-        "does so in our name, hang up and let us know.",
+        (
+            "We never phone to ask for your password, your IBAN or your POD and PDR codes. If someone "
+            "does so in our name, hang up and let us know."
+        ),
     ),
 }
 
