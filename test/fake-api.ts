@@ -77,6 +77,7 @@ export function createFakeApi(overrides: Partial<Fixtures> = {}) {
 			mock.onGet(routes[name]).reply((request) => replyWithPage(fixtures[name], request));
 		}
 		mock.onPost(/\/auth\/logout$/).reply(204);
+		mock.onPut(routes.pushToken).reply(204);
 	}
 
 	/** Returns a handler for every request: `api.onEveryRequest().networkError()`. */
@@ -95,6 +96,7 @@ export const routes = {
 	health: /\/health$/,
 	profile: /\/profile$/,
 	notificationPrefs: /\/notification-prefs$/,
+	pushToken: /\/push-token$/,
 	supplies: /\/supplies\?/,
 	bills: /\/bills\?/,
 	readings: /\/readings\?/,

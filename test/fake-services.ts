@@ -1,6 +1,9 @@
 import { cacheStorage } from '@/src/services/cache-storage';
 import type { DeviceServices, DocumentFile } from '@/src/services/types';
 
+import { createPushService, createReminderScheduler } from './fake-notifications';
+import { createWebSocket } from './fake-web-socket';
+
 function createTokenStorage() {
 	let storedToken: string | null = null;
 
@@ -49,6 +52,9 @@ export function createFakeServices() {
 		cacheStorage,
 		documentStorage: createDocumentStorage(),
 		networkMonitor: createNetworkMonitor(),
+		pushService: createPushService(),
+		reminderScheduler: createReminderScheduler(),
+		createWebSocket: jest.fn(createWebSocket),
 	} satisfies DeviceServices;
 }
 

@@ -28,3 +28,28 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 div:has(> input[role='switch']:checked) > div:nth-child(2) {
 	left: 22px !important;
 }
+
+/* Stands in for the system's notification banners. */
+#notification-banners {
+	position: fixed;
+	inset: 8px 8px auto;
+	z-index: 10000;
+	display: grid;
+	gap: 8px;
+	max-width: 414px;
+	margin-inline: auto;
+}
+
+#notification-banners button {
+	display: grid;
+	gap: 2px;
+	padding: 12px 16px;
+	border-radius: 20px;
+	background: #2c2c2e;
+	box-shadow: 0 8px 24px #0005;
+	color: white;
+	font:
+		14px/1.35 system-ui,
+		sans-serif;
+	text-align: start;
+}

@@ -3,9 +3,19 @@ import { expect, type Page, test as baseTest } from '@playwright/test';
 import { API_URL } from './addresses';
 import { createBackOffice, PASSWORD } from './back-office';
 
-export const test = baseTest.extend<{ backOffice: ReturnType<typeof createBackOffice> }>({
+type Fixtures = {
+	backOffice: ReturnType<typeof createBackOffice>;
+	/** Off by default: a push for a test's own set-up data would cover the header. */
+	isPushDeliveryEnabled: boolean;
+};
+
+export const test = baseTest.extend<Fixtures>({
+	isPushDeliveryEnabled: [false, { option: true }],
 	backOffice: ({ request }, provide) => provide(createBackOffice(request)),
-	page: async ({ page }, provide) => {
+	page: async ({ page, isPushDeliveryEnabled }, provide) => {
+		if (!isPushDeliveryEnabled) {
+			await page.addInitScript(() => Object.assign(window, { isPushDeliveryDisabled: true }));
+		}
 		const uncaughtErrors: Error[] = [];
 		page.on('pageerror', (error) => uncaughtErrors.push(error));
 		await provide(page);

@@ -21,9 +21,16 @@ async function closeSession(services: DeviceServices, hasExpired: boolean): Prom
 	await services.tokenStorage.deleteToken();
 }
 
-async function deleteAccountData(services: DeviceServices): Promise<void> {
-	await Promise.all([services.cacheStorage.clear(), services.documentStorage.clear()]);
-	useAccountStore.setState(useAccountStore.getInitialState());
+async function deleteAccountData(
+	services: DeviceServices,
+	nextAccountId: string | null
+): Promise<void> {
+	await Promise.all([
+		services.cacheStorage.clear(),
+		services.documentStorage.clear(),
+		services.reminderScheduler.cancelAll(),
+	]);
+	useAccountStore.setState({ ...useAccountStore.getInitialState(), accountId: nextAccountId });
 }
 
 /** Reopens the stored session without a request. */
@@ -45,8 +52,7 @@ export async function startSession(
 	sessionToken: SessionToken
 ): Promise<void> {
 	if (useAccountStore.getState().accountId !== sessionToken.accountId) {
-		await deleteAccountData(services);
-		useAccountStore.setState({ accountId: sessionToken.accountId });
+		await deleteAccountData(services, sessionToken.accountId);
 	}
 	await services.tokenStorage.setToken(sessionToken.token);
 	onlineManager.setOnline(true);
@@ -63,5 +69,5 @@ export async function signOut(services: DeviceServices): Promise<void> {
 	const token = useSessionStore.getState().session?.token;
 	void logOut({ auth: token, throwOnError: false });
 	await closeSession(services, false);
-	await deleteAccountData(services);
+	await deleteAccountData(services, null);
 }

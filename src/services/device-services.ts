@@ -4,6 +4,8 @@ import { validateApiUrl } from './api-url';
 import { cacheStorage } from './cache-storage';
 import { documentStorage } from './document-storage';
 import { networkMonitor } from './network-monitor';
+import { pushService } from './push-service';
+import { reminderScheduler } from './reminder-scheduler';
 import { tokenStorage } from './token-storage';
 import type { DeviceServices } from './types';
 
@@ -14,5 +16,8 @@ export function createDeviceServices(): DeviceServices {
 		cacheStorage,
 		documentStorage,
 		networkMonitor,
+		pushService,
+		reminderScheduler,
+		createWebSocket: (url) => new WebSocket(url),
 	};
 }

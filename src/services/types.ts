@@ -1,3 +1,5 @@
+import type { NotificationCategory, NotificationData } from '@/src/domain/notifications';
+
 export interface TokenStorage {
 	getToken(): Promise<string | null>;
 	setToken(token: string): Promise<void>;
@@ -29,6 +31,43 @@ export interface NetworkMonitor {
 	subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
+/** 'undetermined' means that the system dialog can still be shown. */
+export type PermissionState = 'granted' | 'denied' | 'undetermined';
+
+/** `data` comes from outside the app: read it with `parseNotificationData`. */
+export type NotificationHandler = (data: unknown) => void;
+
+export interface PushService {
+	/** Returns this phone's push token. It needs a network. */
+	register(): Promise<string>;
+	/** Stops pushes to this phone and dismisses the delivered ones. Android needs a network. */
+	unregister(): Promise<void>;
+	/** Reports notifications that arrive in the foreground. Returns the unsubscribe function. */
+	onReceive(handler: NotificationHandler): () => void;
+	/** Reports each tap once, including the last tap made while no handler was subscribed. */
+	onTap(handler: NotificationHandler): () => void;
+	permissionState(): Promise<PermissionState>;
+	requestPermission(): Promise<void>;
+	openSettings(): Promise<void>;
+	/** Creates or renames the Android channels. */
+	setChannels(names: Record<NotificationCategory, string>): Promise<void>;
+}
+
+export type ScheduledNotification = {
+	id: string;
+	fireAt: Date;
+	title: string;
+	body: string;
+	data: NotificationData;
+};
+
+/** Local notifications. `PushService.onTap` reports their taps too. */
+export interface ReminderScheduler {
+	schedule(notification: ScheduledNotification): Promise<void>;
+	cancel(id: string): Promise<void>;
+	cancelAll(): Promise<void>;
+}
+
 /** Everything that the entry point hands to the app. */
 export interface DeviceServices {
 	apiUrl: string;
@@ -36,4 +75,7 @@ export interface DeviceServices {
 	cacheStorage: CacheStorage;
 	documentStorage: DocumentStorage;
 	networkMonitor: NetworkMonitor;
+	pushService: PushService;
+	reminderScheduler: ReminderScheduler;
+	createWebSocket(url: string): WebSocket;
 }

@@ -9,12 +9,13 @@ import { createPersistOptions } from './persist-options';
 type Preferences = {
 	theme: ColorScheme | 'system';
 	language: Language | 'system';
+	hasAnsweredNotificationPrompt: boolean;
 };
 
 /** Settings of this phone. They outlive sign-out. */
 export const usePreferencesStore = create(
 	persist<Preferences>(
-		() => ({ theme: 'system', language: 'system' }),
+		() => ({ theme: 'system', language: 'system', hasAnsweredNotificationPrompt: false }),
 		createPersistOptions('preferences')
 	)
 );

@@ -1,3 +1,33 @@
 import type { en } from '../en';
 
-export const notifications: typeof en.notifications = {};
+export const notifications: typeof en.notifications = {
+	title: 'Notifiche',
+	categories: {
+		new_bill: 'Nuove bollette',
+		consumption: 'Aggiornamenti sui consumi',
+		communication: 'Comunicazioni',
+		reminder: 'Promemoria delle scadenze',
+	},
+	prompt: {
+		title: 'Non perdere una bolletta',
+		message: 'Ti avvisiamo quando arriva una bolletta, una lettura o un avviso importante.',
+		dismiss: 'Non ora',
+	},
+	permission: {
+		off: 'Le notifiche sono disattivate su questo telefono',
+		settingsHint: 'Trovi comunque tutto in Messaggi.',
+		reminderHint: 'Attivale per ricevere questo promemoria.',
+		openSettings: 'Apri le impostazioni',
+		turnOn: 'Attiva le notifiche',
+	},
+	reminder: {
+		title: 'Ricordamelo',
+		firesAt: '{{date}} alle 09:00',
+		tooLate: 'Troppo tardi: il promemoria arriva {{dayCount}} giorni prima della scadenza',
+		pastDue: 'La scadenza è già passata',
+		limit: 'Hai già {{limit}} promemoria. Disattivane prima uno.',
+		failed: 'Non è stato possibile modificare il promemoria. Riprova.',
+		notificationTitle: 'Bolletta in scadenza',
+		notificationBody: 'Bolletta {{number}}, scadenza: {{date}}.',
+	},
+};
