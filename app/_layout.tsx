@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { AppFrame } from '@/src/components/layout/app-frame';
+import { usePushUnregistration } from '@/src/hooks/use-push-registration';
 import { useStartup } from '@/src/hooks/use-startup';
 import { useClock } from '@/src/hooks/use-today';
 import { useSessionStore } from '@/src/store/session-store';
@@ -13,6 +14,7 @@ export { CrashScreen as ErrorBoundary } from '@/src/components/layout/crash-scre
 export default function RootLayout() {
 	useClock();
 	const isReady = useStartup();
+	usePushUnregistration(isReady);
 	const isSignedIn = useSessionStore((state) => state.session !== null);
 
 	useEffect(() => {

@@ -1,4 +1,4 @@
-import { queryOptions } from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import {
 	type Bill,
@@ -42,6 +42,16 @@ export const selfReadingsQuery = queryOptions({
 export const messagesQuery = queryOptions({
 	queryKey: ['messages'],
 	queryFn: async () => (await listMessages({ query: { limit: PAGE_SIZE } })).data,
+});
+
+/** Every page that the customer has scrolled to, the newest included. It is not kept offline. */
+export const messageHistoryQuery = infiniteQueryOptions({
+	queryKey: ['messages', 'history'],
+	queryFn: async ({ pageParam }) =>
+		(await listMessages({ query: { cursor: pageParam, limit: PAGE_SIZE } })).data,
+	initialPageParam: undefined as string | undefined,
+	getNextPageParam: (page) => page.nextCursor,
+	enabled: (query) => query.state.data !== undefined,
 });
 
 type RecentBills = {

@@ -10,12 +10,14 @@ type AccountState = {
 	accountId: string | null;
 	selectedSiteId: string | null;
 	reminders: LocalReminder[];
+	/** Messages opened on this phone that the synced list does not show as read yet. */
+	pendingReadIds: string[];
 };
 
 /** Client state of one account. It outlives session expiry and is reset with the cache. */
 export const useAccountStore = create(
 	persist<AccountState>(
-		() => ({ accountId: null, selectedSiteId: null, reminders: [] }),
+		() => ({ accountId: null, selectedSiteId: null, reminders: [], pendingReadIds: [] }),
 		createPersistOptions('account')
 	)
 );

@@ -9,6 +9,10 @@ import { useTranslation } from 'react-i18next';
 import type { ColorValue } from 'react-native';
 
 import { TabBar } from '@/src/components/layout/tab-bar';
+import { PermissionPrompt } from '@/src/components/notifications/permission-prompt';
+import { useUnreadMessages } from '@/src/hooks/use-messages';
+
+const MAX_BADGE_COUNT = 99;
 
 function createTabOptions(title: string, TabIcon: LucideIcon) {
 	return {
@@ -21,9 +25,18 @@ function createTabOptions(title: string, TabIcon: LucideIcon) {
 
 export default function TabsLayout() {
 	const { t } = useTranslation();
+	const unreadCount = useUnreadMessages().length;
 
 	return (
-		<Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+		<Tabs
+			screenOptions={{ headerShown: false }}
+			tabBar={(props) => (
+				<>
+					<PermissionPrompt />
+					<TabBar {...props} />
+				</>
+			)}
+		>
 			<Tabs.Screen name="index" options={createTabOptions(t('common.tabs.home'), House)} />
 			<Tabs.Screen
 				name="bills"
@@ -35,7 +48,14 @@ export default function TabsLayout() {
 			/>
 			<Tabs.Screen
 				name="messages"
-				options={createTabOptions(t('common.tabs.messages'), Mail)}
+				options={{
+					...createTabOptions(t('common.tabs.messages'), Mail),
+					...(unreadCount > 0 && {
+						tabBarBadge:
+							unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+						tabBarAccessibilityLabel: t('messages.tabLabel', { count: unreadCount }),
+					}),
+				}}
 			/>
 			<Tabs.Screen
 				name="profile"
