@@ -24,9 +24,10 @@ DATE_FIELDS = (
 QUANTITY_FIELDS = ("consumption_qty", "quantity", "f1_quantity", "f2_quantity", "f3_quantity")
 INTEGER_FIELDS = ("meter_digits", "last_meter_value")
 KEYWORD_FIELDS = ("type", "commodity", "status", "source", "consumption_source")
-CODE_FIELDS = (
-    *("customer_code", "tax_code", "vat_number", "phone", "fault_phone", "number", "reference"),
-    *("pagopa_notice_number", "pagopa_creditor_code", "transfer_reference"),
+REFERENCE_FIELDS = ("number", "reference", "transfer_reference")
+TEXT_FIELDS = (
+    *("first_name", "last_name", "company_name", "postal_address", "address", "tariff_name"),
+    *("title", "transfer_payee"),
 )
 
 
@@ -44,19 +45,20 @@ def select_parser(
     parsers: dict[str, Parser] = {
         **dict.fromkeys(DATE_FIELDS, values.parse_date),
         **dict.fromkeys(KEYWORD_FIELDS, values.parse_keyword),
-        **dict.fromkeys(CODE_FIELDS, values.parse_code),
+        **dict.fromkeys(REFERENCE_FIELDS, values.parse_reference),
+        **dict.fromkeys(TEXT_FIELDS, values.parse_line),
         **dict.fromkeys(QUANTITY_FIELDS, partial(values.parse_number, decimal_separator)),
         **dict.fromkeys(INTEGER_FIELDS, partial(values.parse_integer, decimal_separator)),
         **dict.fromkeys(
             EURO_COLUMNS | LINE_COLUMNS, partial(values.parse_cents, decimal_separator)
         ),
-        "point_code": values.parse_point_code,
         "month": values.parse_month,
         "paid_at": values.parse_date_or_instant,
         "body": values.parse_paragraphs,
         "pdf_file": partial(inspect_pdf_file, csv_directory.resolve()),
     }
-    return parsers.get(field, values.parse_line)
+    # The row schema normalizes the rest, which are codes.
+    return parsers.get(field, str)
 
 
 def inspect_pdf_file(csv_directory: Path, text: str) -> PdfFile:

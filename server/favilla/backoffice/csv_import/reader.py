@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator
 from decimal import Decimal
-from functools import lru_cache
 from pathlib import Path
 from typing import TextIO
 
@@ -15,13 +14,11 @@ from favilla.backoffice.csv_import.columns import (
     select_parser,
 )
 from favilla.backoffice.csv_import.table import UnreadableFileError, read_table
-from favilla.backoffice.csv_import.values import DecimalSeparator
+from favilla.backoffice.csv_import.values import DecimalSeparator, describe_spreadsheet_damage
 from favilla.backoffice.errors import RowError, describe_validation_error, shorten_value
 from favilla.backoffice.rows import Row
 
 IMPLIED_DECIMAL_SEPARATORS = {",": DecimalSeparator.POINT, ";": DecimalSeparator.COMMA}
-# Dates, codes and keywords repeat down a column, so each column remembers its recent values.
-PARSER_CACHE_SIZE = 2048
 
 
 class RowReader:
@@ -49,11 +46,7 @@ class RowReader:
             field: names.index(name) for name, field in column_fields.items() if name in names
         }
         self._columns = [
-            (
-                field,
-                index,
-                lru_cache(PARSER_CACHE_SIZE)(select_parser(field, decimal_separator, directory)),
-            )
+            (field, index, select_parser(field, decimal_separator, directory))
             for field, index in self._indexes.items()
         ]
         self._line_fields = [field for field in self._indexes if field in LINE_COLUMNS]
@@ -92,7 +85,9 @@ class RowReader:
             return self._row_schema.model_validate(fields, by_alias=False, by_name=True), messages
         except ValidationError as error:
             for entry in error.errors():
-                messages.setdefault(str(entry["loc"][0]), describe_validation_error(entry))
+                field = str(entry["loc"][0])
+                damage = describe_spreadsheet_damage(field, cells[self._indexes[field]])
+                messages.setdefault(field, damage or describe_validation_error(entry))
             return None, messages
 
 

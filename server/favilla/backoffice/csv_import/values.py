@@ -6,6 +6,7 @@ from contextlib import suppress
 from datetime import date, datetime, time
 from decimal import Decimal
 from enum import StrEnum
+from functools import lru_cache
 
 from babel.dates import get_month_names
 
@@ -18,8 +19,13 @@ class DecimalSeparator(StrEnum):
     COMMA = ","
 
 
-PDR_LENGTH = 14
+CODE_DIGIT_COUNTS = {"point_code": 14, "tax_code": 11, "vat_number": 11, "pagopa_creditor_code": 11}
+SCIENTIFIC_NOTATION_MESSAGE = (
+    "is in scientific notation, in which a spreadsheet drops digits; export the column as text"
+)
 
+# `strptime` is slow, and a file repeats few distinct dates.
+DATE_CACHE_SIZE = 16_384
 DATE_FORMATS = ("%Y-%m-%d", "%d/%m/%Y", "%d.%m.%Y", "%d-%m-%Y", "%Y/%m/%d", "%d/%m/%y")
 MONTH_FORMATS = ("%Y-%m", "%m/%Y", "%m-%Y", "%m.%Y", "%Y/%m")
 MONTH_NUMBERS = {
@@ -30,6 +36,7 @@ MIDNIGHT_SUFFIX = re.compile(r"[ T]0?0[:.]00([:.]00)?$")
 NAMED_MONTH = re.compile(rf"({'|'.join(MONTH_NUMBERS)})-(\d\d)")
 SCIENTIFIC_NOTATION = re.compile(r"-?\d([.,]\d+)?E[+-]\d+", re.IGNORECASE)
 CURRENCY = re.compile(r"€|\bEUR\b", re.IGNORECASE)
+PLAIN_NUMBER = re.compile(r"\d+([.,]\d\d?)?")
 NEGATIVE_NUMBER = re.compile(r"[-\N{MINUS SIGN}](.+)|(.+)-|\((.+)\)")
 AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 NUMBER_PATTERNS = {
@@ -40,6 +47,8 @@ NUMBER_PATTERNS = {
 
 def parse_number(decimal_separator: DecimalSeparator | None, text: str) -> Decimal:
     """Accept either separator; `decimal_separator` only settles forms such as 1.250."""
+    if PLAIN_NUMBER.fullmatch(text):
+        return Decimal(text.replace(",", "."))
     if negative := NEGATIVE_NUMBER.fullmatch(text):
         magnitude = next(filter(None, negative.groups()))
         return -parse_magnitude(decimal_separator, magnitude.strip())
@@ -56,8 +65,8 @@ def parse_magnitude(decimal_separator: DecimalSeparator | None, text: str) -> De
         if match := pattern.fullmatch(text):
             whole_digits = "".join(filter(str.isdigit, match[1]))
             return Decimal(f"{whole_digits}.{match[2] or ''}")
-    reject_scientific_notation(text)
-    raise ValueError("is not a number")
+    is_scientific = SCIENTIFIC_NOTATION.fullmatch(text)
+    raise ValueError(SCIENTIFIC_NOTATION_MESSAGE if is_scientific else "is not a number")
 
 
 def parse_cents(decimal_separator: DecimalSeparator | None, text: str) -> int:
@@ -85,32 +94,29 @@ def parse_paragraphs(text: str) -> str:
     return unicodedata.normalize("NFC", "\n".join(text.splitlines()))
 
 
-def parse_point_code(text: str) -> str:
-    if text.isdecimal() and len(text) < PDR_LENGTH:
-        raise ValueError(
-            f"has {len(text)} digits where a PDR has {PDR_LENGTH}, as when a spreadsheet drops "
-            "leading zeros; export the column as text"
-        )
-    return parse_code(text)
-
-
-def parse_code(text: str) -> str:
-    reject_scientific_notation(text)
+def parse_reference(text: str) -> str:
+    if SCIENTIFIC_NOTATION.fullmatch(text):
+        raise ValueError(SCIENTIFIC_NOTATION_MESSAGE)
     return parse_line(text)
 
 
-def reject_scientific_notation(text: str) -> None:
+def describe_spreadsheet_damage(field: str, text: str) -> str | None:
+    """Return the cause of an invalid code, when a spreadsheet has treated it as a number."""
     if SCIENTIFIC_NOTATION.fullmatch(text):
-        raise ValueError(
-            "is in scientific notation, in which a spreadsheet drops digits; "
+        return SCIENTIFIC_NOTATION_MESSAGE
+    if text.isdecimal() and len(text) < (digit_count := CODE_DIGIT_COUNTS.get(field, 0)):
+        return (
+            f"has {len(text)} of {digit_count} digits, as when a spreadsheet drops leading zeros; "
             "export the column as text"
         )
+    return None
 
 
 def parse_keyword(text: str) -> str:
     return "_".join(text.lower().split())
 
 
+@lru_cache(DATE_CACHE_SIZE)
 def parse_date(text: str) -> date:
     parsed = match_date_format(MIDNIGHT_SUFFIX.sub("", text), DATE_FORMATS)
     if parsed is None:
@@ -118,6 +124,7 @@ def parse_date(text: str) -> date:
     return parsed
 
 
+@lru_cache(DATE_CACHE_SIZE)
 def parse_month(text: str) -> date:
     # Italian Excel rewrites 12/2026 as dic-26 when it saves a file that it has opened.
     if named_month := NAMED_MONTH.fullmatch(text.lower()):
