@@ -33,6 +33,11 @@ function createFormatters(language: Language) {
 	const createNumberFormat = (options: Intl.NumberFormatOptions) =>
 		new Intl.NumberFormat(numberLocale, { useGrouping: true, ...options });
 	const moneyFormat = createNumberFormat({ style: 'currency', currency: 'EUR' });
+	const unitPriceFormat = createNumberFormat({
+		style: 'currency',
+		currency: 'EUR',
+		minimumFractionDigits: 3,
+	});
 	const coarseFormat = createNumberFormat({ maximumFractionDigits: 1 });
 	const fineFormat = createNumberFormat({ maximumFractionDigits: 3 });
 	const percentFormat = createNumberFormat({
@@ -53,6 +58,8 @@ function createFormatters(language: Language) {
 		formatDate,
 		formatDay,
 		formatMoney: (cents: number): string => moneyFormat.format(cents / 100),
+		/** "€0.152": the price of one kWh or Sm3 changes by less than a cent. */
+		formatUnitPrice: (cents: number): string => unitPriceFormat.format(cents / 100),
 		/** One decimal at most, and three below 1 so that a small quantity does not read as 0. */
 		formatQuantity: (quantity: number): string =>
 			(Math.abs(quantity) < 1 ? fineFormat : coarseFormat).format(quantity),

@@ -2,6 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmptyState } from '@/src/components/ui/empty-state';
 import { Notice } from '@/src/components/ui/notice';
@@ -10,6 +11,31 @@ import type { Resource } from '@/src/hooks/use-account-data';
 import { useErrorMessage } from '@/src/hooks/use-error-message';
 import { useIsOnline } from '@/src/hooks/use-is-online';
 import { useRefresh } from '@/src/hooks/use-sync';
+
+type RefreshFailedNoticeProps = { error: Error | null; className?: string };
+
+/** Says that the data on screen could not be refreshed. Offline, the banner says so instead. */
+export function RefreshFailedNotice({ error, className }: RefreshFailedNoticeProps) {
+	const { t } = useTranslation();
+	const getErrorMessage = useErrorMessage();
+	const isOnline = useIsOnline();
+	const { isRefreshing, refresh } = useRefresh();
+
+	if (!error || !isOnline || isRefreshing) return null;
+
+	return (
+		<View className={className}>
+			<Notice
+				isAlert
+				icon={CloudAlert}
+				tone="warning"
+				title={t('common.refreshFailed')}
+				message={getErrorMessage(error)}
+				action={{ label: t('common.tryAgain'), onPress: refresh }}
+			/>
+		</View>
+	);
+}
 
 type ResourceViewProps<Data> = {
 	resource: Resource<Data>;
@@ -22,10 +48,8 @@ type ResourceViewProps<Data> = {
 export function ResourceView<Data>({ resource, skeleton, children }: ResourceViewProps<Data>) {
 	const { t } = useTranslation();
 	const getErrorMessage = useErrorMessage();
-	const isOnline = useIsOnline();
 	const { isRefreshing, refresh } = useRefresh();
 	const { data, error } = resource;
-	const retryAction = { label: t('common.tryAgain'), onPress: refresh, isBusy: isRefreshing };
 
 	if (data === undefined) {
 		return error ? (
@@ -33,7 +57,7 @@ export function ResourceView<Data>({ resource, skeleton, children }: ResourceVie
 				icon={CloudOff}
 				title={t('common.loadFailed')}
 				message={getErrorMessage(error)}
-				action={retryAction}
+				action={{ label: t('common.tryAgain'), onPress: refresh, isBusy: isRefreshing }}
 			/>
 		) : (
 			<Skeleton>{skeleton}</Skeleton>
@@ -42,16 +66,7 @@ export function ResourceView<Data>({ resource, skeleton, children }: ResourceVie
 
 	return (
 		<>
-			{error && isOnline && !isRefreshing && (
-				<Notice
-					isAlert
-					icon={CloudAlert}
-					tone="warning"
-					title={t('common.refreshFailed')}
-					message={getErrorMessage(error)}
-					action={retryAction}
-				/>
-			)}
+			<RefreshFailedNotice error={error} />
 			{children(data)}
 		</>
 	);

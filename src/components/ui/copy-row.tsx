@@ -1,5 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
+import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +9,8 @@ import { showToast } from '@/src/store/toast-store';
 
 import { IconButton } from './button';
 import { Text } from './text';
+
+const CHECK_MARK_DURATION_MS = 2000;
 
 type CopyRowProps = {
 	label: string;
@@ -17,9 +21,18 @@ type CopyRowProps = {
 
 export function CopyRow({ label, value, clipboardText = value }: CopyRowProps) {
 	const { t } = useTranslation();
+	// A sheet covers the toast, so the button confirms as well.
+	const [isCopied, setIsCopied] = useState(false);
+
+	useEffect(() => {
+		if (!isCopied) return;
+		const timer = setTimeout(() => setIsCopied(false), CHECK_MARK_DURATION_MS);
+		return () => clearTimeout(timer);
+	}, [isCopied]);
 
 	async function copyValue() {
 		await setStringAsync(clipboardText);
+		setIsCopied(true);
 		showToast(t('common.copied'));
 	}
 
@@ -32,8 +45,8 @@ export function CopyRow({ label, value, clipboardText = value }: CopyRowProps) {
 				<Text weight="medium">{value}</Text>
 			</View>
 			<IconButton
-				icon={Copy}
-				color="accent"
+				icon={isCopied ? Check : Copy}
+				color={isCopied ? 'success' : 'accent'}
 				label={t('common.copy', { label })}
 				onPress={copyValue}
 			/>
