@@ -1,6 +1,6 @@
 import type { Bill, BillStatus } from '@/src/api/generated';
 
-import type { CalendarDate } from './calendar';
+import { type CalendarDate, getRomeDate } from './calendar';
 
 export type DisplayStatus = BillStatus | 'credit' | 'nothing_due';
 
@@ -11,6 +11,10 @@ export function getOutstandingCents(bill: Bill): number {
 
 export function isOutstanding(bill: Bill): boolean {
 	return getOutstandingCents(bill) > 0;
+}
+
+export function isPartlyPaid(bill: Bill): boolean {
+	return isOutstanding(bill) && bill.paidCents > 0;
 }
 
 export function sumOutstandingCents(bills: readonly Bill[]): number {
@@ -37,4 +41,8 @@ export function getUpcomingDebitDate(bill: Bill, today: CalendarDate): CalendarD
 	return isOutstanding(bill) && directDebitDate !== null && directDebitDate >= today
 		? directDebitDate
 		: null;
+}
+
+export function getPaymentDate(bill: Bill): CalendarDate | null {
+	return bill.paidAt === null ? null : getRomeDate(new Date(bill.paidAt));
 }

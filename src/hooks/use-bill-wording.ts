@@ -4,10 +4,12 @@ import type { Bill } from '@/src/api/generated';
 import {
 	getDisplayStatus,
 	getOutstandingCents,
+	getPaymentDate,
 	getUpcomingDebitDate,
 	isOutstanding,
+	isPartlyPaid,
 } from '@/src/domain/bill-status';
-import { countDaysBetween, getRomeDate } from '@/src/domain/calendar';
+import { countDaysBetween } from '@/src/domain/calendar';
 import { capitalize } from '@/src/utils/formatters';
 
 import { useFormatters } from './use-language';
@@ -46,8 +48,8 @@ export function useBillWording(bill: Bill): BillWording {
 	}
 
 	function getPaymentLine(): string | null {
-		if (getDisplayStatus(bill, today) === 'paid' && bill.paidAt !== null) {
-			const paymentDate = getRomeDate(new Date(bill.paidAt));
+		const paymentDate = getPaymentDate(bill);
+		if (getDisplayStatus(bill, today) === 'paid' && paymentDate !== null) {
 			return t('bills.due.paid', { date: formatDay(paymentDate, today) });
 		}
 		const debitDate = getUpcomingDebitDate(bill, today);
@@ -60,9 +62,8 @@ export function useBillWording(bill: Bill): BillWording {
 		period: capitalize(formatMonthRange(bill.periodFrom, bill.periodTo)),
 		dueLine,
 		paymentLine: getPaymentLine() ?? dueLine,
-		remainderLine:
-			isOutstanding(bill) && bill.paidCents > 0
-				? t('bills.leftToPay', { amount: formatMoney(getOutstandingCents(bill)) })
-				: null,
+		remainderLine: isPartlyPaid(bill)
+			? t('bills.leftToPay', { amount: formatMoney(getOutstandingCents(bill)) })
+			: null,
 	};
 }

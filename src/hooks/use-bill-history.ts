@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { createOlderBillsQuery } from '@/src/api/bills';
+import type { Bill } from '@/src/api/generated';
+
+import { type Resource, useBills } from './use-account-data';
+
+export type OlderBillsState = 'loaded' | 'loading' | 'unavailable';
+
+function appendOlderBills(recentBills: Bill[], olderBills: Bill[] = []): Bill[] {
+	const recentIds = new Set(recentBills.map((bill) => bill.id));
+	return [...recentBills, ...olderBills.filter((bill) => !recentIds.has(bill.id))];
+}
+
+/** Returns the synced bills at once, and appends the older ones when the server has sent them. */
+export function useBillHistory(): { bills: Resource<Bill[]>; olderBillsState: OlderBillsState } {
+	const { data: recent, error } = useBills();
+	const olderCursor = recent?.olderCursor ?? null;
+	const { data: olderBills, isError } = useQuery(createOlderBillsQuery(olderCursor));
+	const bills = { data: recent && appendOlderBills(recent.items, olderBills), error };
+
+	if (olderCursor === null || olderBills) return { bills, olderBillsState: 'loaded' };
+	return { bills, olderBillsState: isError ? 'unavailable' : 'loading' };
+}
