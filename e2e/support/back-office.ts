@@ -12,6 +12,8 @@ type SupplyKey = { customerCode: string; pointCode: string };
 
 export const PASSWORD = 'correct horse favilla';
 
+export const SAMPLE_PDF = '%PDF-1.4\n%%EOF\n';
+
 export const today = getRomeDate(new Date());
 
 /** Returns the settings of the running stack, such as `PDF_DIRECTORY`. */
@@ -98,6 +100,15 @@ export function createBackOffice(request: APIRequestContext) {
 		return { ...bill, id };
 	}
 
+	async function uploadBillPdf(bill: { id: string }) {
+		const file = {
+			name: 'bill.pdf',
+			mimeType: 'application/pdf',
+			buffer: Buffer.from(SAMPLE_PDF),
+		};
+		await send('PUT', `/bills/${bill.id}/pdf`, { multipart: { file } });
+	}
+
 	async function createReadings({ customerCode, pointCode }: SupplyKey, readings: Row[]) {
 		await publish(
 			'readings',
@@ -123,6 +134,7 @@ export function createBackOffice(request: APIRequestContext) {
 		createRegisteredCustomer,
 		createSupply,
 		createBill,
+		uploadBillPdf,
 		createReadings,
 	};
 }

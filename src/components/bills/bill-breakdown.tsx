@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Bill, BillLine, BillLineKind } from '@/src/api/generated';
 import { RowGroup } from '@/src/components/ui/card';
+import { ProportionBar } from '@/src/components/ui/proportion-bar';
 import { Section } from '@/src/components/ui/section';
 import { Text } from '@/src/components/ui/text';
 import { getBillBreakdown } from '@/src/domain/bill-breakdown';
@@ -54,7 +55,6 @@ function LineRow({ line }: { line: BillLine }) {
 export function BillBreakdown({ bill }: { bill: Bill }) {
 	const { t } = useTranslation();
 	const { formatMoney } = useFormatters();
-	const colors = useColors();
 	const { charges, deductions, chargesCents } = getBillBreakdown(bill.lines);
 	const lines = [...charges, ...deductions];
 
@@ -65,21 +65,12 @@ export function BillBreakdown({ bill }: { bill: Bill }) {
 			<RowGroup>
 				{charges.length > 0 && (
 					<View className="gap-2 p-4">
-						<View
-							aria-hidden
-							className="h-4 flex-row gap-0.5 overflow-hidden rounded-full"
-						>
-							{charges.map(({ kind, share }) => (
-								<View
-									key={kind}
-									className="min-w-[3px]"
-									style={{
-										flex: share,
-										backgroundColor: colors[LINE_COLORS[kind]],
-									}}
-								/>
-							))}
-						</View>
+						<ProportionBar
+							segments={charges.map(({ kind, amountCents }) => ({
+								weight: amountCents,
+								color: LINE_COLORS[kind],
+							}))}
+						/>
 						{deductions.length > 0 && (
 							<Text variant="caption" color="muted">
 								{t('bills.breakdown.beforeDeductions', {
