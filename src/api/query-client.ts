@@ -3,9 +3,10 @@ import { experimental_createQueryPersister } from '@tanstack/react-query-persist
 
 import type { CacheStorage } from '@/src/services/types';
 
+import { deserializeQuery, serializeQuery } from './cache-codec';
 import { syncedQueries } from './queries';
 
-/** Increment when the data of a synced query changes shape: older entries are then refetched. */
+/** Increment when cached data changes its meaning and keeps its shape: entries are then refetched. */
 const CACHE_SCHEMA_VERSION = '1';
 
 const syncedQueryHashes = new Set(syncedQueries.map((query) => hashKey(query.queryKey)));
@@ -37,6 +38,8 @@ export async function createPersistedQueryClient(
 		prefix: 'query',
 		buster: CACHE_SCHEMA_VERSION,
 		maxAge: Infinity,
+		serialize: serializeQuery,
+		deserialize: deserializeQuery,
 	});
 
 	await persister.restoreQueries(queryClient).catch(() => storage.clear());

@@ -6,7 +6,7 @@ export interface TokenStorage {
 	deleteToken(): Promise<void>;
 }
 
-/** Key-value storage that holds the query cache and nothing else. */
+/** Key-value storage that holds the query cache and nothing else. Values are ASCII. */
 export interface CacheStorage {
 	getItem(key: string): Promise<string | null>;
 	setItem(key: string, value: string): Promise<void>;
