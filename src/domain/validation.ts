@@ -8,7 +8,7 @@ import type { FieldCode } from '@/src/api/generated';
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-function failWith(code: FieldCode) {
+export function failWith(code: FieldCode) {
 	return { error: code, abort: true };
 }
 

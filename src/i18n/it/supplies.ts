@@ -8,4 +8,83 @@ export const supplies: typeof en.supplies = {
 		searchPlaceholder: 'Indirizzo, POD o PDR',
 		noMatch: 'Nessuna fornitura corrisponde a “{{query}}”.',
 	},
+	notFound: {
+		title: 'Fornitura non trovata',
+		message: 'Questa fornitura non fa parte del tuo account.',
+		action: 'Torna indietro',
+	},
+	detail: {
+		title: 'Fornitura',
+		status: 'Stato',
+		tariff: 'Offerta',
+		priceEnds: 'Scadenza prezzo',
+		priceEnded: 'Prezzo scaduto',
+		startDate: 'Data di inizio',
+		endDate: 'Data di fine',
+		seeConsumption: 'Vedi i consumi',
+		priceEnding: {
+			title: 'Prezzo in scadenza: {{date}}',
+			message:
+				'Dopo questa data la fornitura continua, ma le condizioni economiche possono cambiare.',
+		},
+	},
+	faults: {
+		title: 'Guasti ed emergenze',
+		electricity:
+			'Se manca la corrente o il contatore è danneggiato, chiama il distributore locale e comunica il tuo POD.',
+		gas: 'Per una fuga o un contatore danneggiato, chiama il distributore locale e comunica il tuo PDR.',
+		gasSmell: {
+			title: 'Se senti odore di gas',
+			message:
+				'Per prima cosa apri porte e finestre. Non usare interruttori né fiamme. Poi esci e chiama da fuori.',
+		},
+		call: 'Chiama {{phone}}',
+		cannotCall: 'Questo dispositivo non può telefonare. Componi {{phone}} da un telefono.',
+	},
+	selfReading: {
+		title: 'Autolettura',
+		status: {
+			upcoming: 'Prossima autolettura: {{from}} – {{to}}',
+			open: 'Da inviare entro: {{to}}',
+			sent: 'Inviata per questo periodo',
+			ended: 'Periodo di invio concluso ({{to}})',
+		},
+		outsideWindow: 'Ti avviseremo nella Home quando potrai inviare la prossima.',
+		notNeeded: {
+			title: 'Autolettura non necessaria',
+			message: 'Per questa fornitura non devi comunicare la lettura del contatore.',
+		},
+		instructions:
+			'Così la prossima bolletta non sarà stimata. Copia solo le cifre prima della virgola.',
+		field: 'Lettura del contatore in {{unit}}',
+		tapToType: 'Tocca il contatore e digita le cifre',
+		usage: '{{quantity}} dall’ultima lettura',
+		errors: {
+			required: 'Inserisci le cifre che vedi sul contatore.',
+			invalid: 'Inserisci solo le cifre prima della virgola.',
+			belowLast:
+				'Il valore è inferiore all’ultima lettura, {{value}}. Ricontrolla il contatore.',
+		},
+		send: 'Invia l’autolettura',
+		confirm: {
+			title: 'Il contatore segna {{value}}?',
+			message:
+				'Sono {{quantity}} dall’ultima lettura, molto più del solito. Controlla di non aver copiato le cifre dopo la virgola.',
+			send: 'Sì, invia',
+			review: 'Ricontrolla',
+		},
+		sentToast: 'Autolettura inviata',
+		sent: {
+			title: 'Abbiamo ricevuto la tua lettura',
+			message:
+				'Hai sbagliato? Puoi correggerla finché il periodo è aperto ({{from}} – {{to}}).',
+		},
+		correct: 'Correggi la lettura',
+		history: {
+			title: 'Storico',
+			sent: 'Inviata',
+			accepted: 'Accettata',
+			published: 'Registrata',
+		},
+	},
 };
