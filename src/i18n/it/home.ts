@@ -1,3 +1,49 @@
 import type { en } from '../en';
 
-export const home: typeof en.home = {};
+export const home: typeof en.home = {
+	noSupplies: {
+		title: 'Ancora nessuna fornitura',
+		message: 'Luce e gas compariranno qui appena sarà attiva la tua prima fornitura.',
+	},
+	firstBill: {
+		title: 'Ancora nessuna',
+		message: 'La prima bolletta per questo indirizzo comparirà qui appena sarà emessa.',
+	},
+	noRecentBill: {
+		title: 'Nessuna di recente',
+		message: 'Trovi le eventuali bollette precedenti nella sezione Bollette.',
+	},
+	payments: {
+		overdue_one: '{{count}} bolletta scaduta · {{amount}}',
+		overdue_other: '{{count}} bollette scadute · {{amount}}',
+		toPay_one: '{{count}} bolletta da pagare · {{amount}}',
+		toPay_other: '{{count}} bollette da pagare · {{amount}}',
+		nothingToPay: 'Nulla da pagare',
+	},
+	consumption: {
+		versus: 'su {{month}}',
+		partial: 'parziale',
+		noReadings: 'Nessuna lettura',
+		noReadingsHint: 'Il primo mese comparirà qui.',
+	},
+	closedSite: {
+		title: 'Nessuna fornitura attiva qui',
+		message: 'Bollette e consumi passati restano disponibili.',
+		closedOn: 'Cessata in data {{date}}',
+	},
+	prompts: {
+		selfReading: {
+			electricity: 'Invia l’autolettura della luce',
+			gas: 'Invia l’autolettura del gas',
+			deadline: 'Scadenza {{date}}',
+		},
+		priceEnd: {
+			electricity: 'Prezzo della luce in scadenza',
+			gas: 'Prezzo del gas in scadenza',
+			deadline: '{{date}}',
+		},
+	},
+	unreadMessages_zero: 'Nessun messaggio da leggere',
+	unreadMessages_one: '{{count}} messaggio da leggere',
+	unreadMessages_other: '{{count}} messaggi da leggere',
+};
