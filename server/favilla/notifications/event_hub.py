@@ -77,5 +77,6 @@ async def run_event_hub(redis: Redis) -> AsyncIterator[EventHub]:
     try:
         yield hub
     finally:
-        listener.cancel()
-        await asyncio.wait([listener])
+        # redis-py writes with `asyncio.wait_for`, which can swallow a cancellation on Python 3.11.
+        while listener.cancel():
+            await asyncio.wait([listener], timeout=0.1)
