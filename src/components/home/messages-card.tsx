@@ -6,16 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/src/components/ui/card';
 import { IconCircle } from '@/src/components/ui/icon';
 import { PressableRow } from '@/src/components/ui/row';
-import { useMessages } from '@/src/hooks/use-account-data';
+import { useInbox, useUnreadMessages } from '@/src/hooks/use-messages';
 
 export function MessagesCard() {
 	const { t } = useTranslation();
-	const { data: messages } = useMessages();
-
-	if (!messages) return null;
-
-	const unreadMessages = messages.items.filter((message) => message.readAt === null);
+	const isLoaded = useInbox().data !== undefined;
+	const unreadMessages = useUnreadMessages();
 	const [newestUnread] = unreadMessages;
+
+	if (!isLoaded) return null;
 
 	return (
 		<Card>
