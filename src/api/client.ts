@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { isAxiosError } from 'axios';
+import { type AxiosResponse, isAxiosError } from 'axios';
 
 import { getErrorCode } from './errors';
 import { client } from './generated/client.gen';
@@ -16,8 +16,19 @@ type ApiClientOptions = {
 export function configureApiClient({ apiUrl, getToken, onUnauthorized }: ApiClientOptions): void {
 	client.setConfig({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, auth: getToken });
 
-	client.instance.interceptors.response.clear();
-	client.instance.interceptors.response.use(null, (error: unknown) => {
+	function hasCurrentToken({ config }: AxiosResponse): boolean {
+		return config.headers.Authorization === `Bearer ${getToken()}`;
+	}
+
+	/** Keeps a late response, such as a PDF, from being saved or shown for the next account. */
+	function handleResponse(response: AxiosResponse): AxiosResponse {
+		if (response.config.headers.Authorization && !hasCurrentToken(response)) {
+			throw new Error(`The session ended before ${response.config.url} answered`);
+		}
+		return response;
+	}
+
+	function handleError(error: unknown): never {
 		if (getErrorCode(error) === 'unreachable') {
 			onlineManager.setOnline(false);
 		}
@@ -25,10 +36,13 @@ export function configureApiClient({ apiUrl, getToken, onUnauthorized }: ApiClie
 		if (
 			isAxiosError(error) &&
 			error.response?.status === 401 &&
-			error.config?.headers.Authorization === `Bearer ${getToken()}`
+			hasCurrentToken(error.response)
 		) {
 			onUnauthorized();
 		}
 		throw error;
-	});
+	}
+
+	client.instance.interceptors.response.clear();
+	client.instance.interceptors.response.use(handleResponse, handleError);
 }
