@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { View } from 'react-native';
 
 import { OfflineBanner } from '@/src/components/layout/offline-banner';
+import { useAccountLanguage } from '@/src/hooks/use-account-language';
 import { useIsOnline } from '@/src/hooks/use-is-online';
 import { useLiveUpdates } from '@/src/hooks/use-live-updates';
 import { useNotificationHandlers } from '@/src/hooks/use-notification-handlers';
@@ -27,6 +28,7 @@ function SessionEffects({ session }: { session: Session }) {
 }
 
 function SignedInStack() {
+	useAccountLanguage();
 	const isOnline = useIsOnline();
 
 	return (

@@ -29,8 +29,12 @@ function matchPattern(normalize: (value: string) => string, pattern: RegExp) {
 		.regex(pattern, failWith('invalid'));
 }
 
+/** Joins the lines of pasted or autofilled text, because the server accepts a single line. */
 function limitLine(maxLength: number) {
-	return z.string().trim().max(maxLength, failWith('too_long'));
+	return z
+		.string()
+		.overwrite((value) => value.replace(/[\t\r\n]+/g, ' ').trim())
+		.max(maxLength, failWith('too_long'));
 }
 
 const customerCode = matchPattern(normalizeCode, /^[A-Z\d-]{1,32}$/);

@@ -45,3 +45,19 @@ export function NewPasswordField<Values extends FieldValues>(props: FormFieldPro
 		/>
 	);
 }
+
+export function TaxCodeField<Values extends FieldValues>(props: FormFieldProps<Values>) {
+	const { t } = useTranslation();
+
+	return (
+		<FormField
+			autoCapitalize="characters"
+			autoComplete="off"
+			errorMessages={{
+				invalid: t('errors.formats.taxCode'),
+				no_match: t('auth.register.noMatch'),
+			}}
+			{...props}
+		/>
+	);
+}

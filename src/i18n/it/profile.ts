@@ -1,3 +1,72 @@
 import type { en } from '../en';
 
-export const profile: typeof en.profile = {};
+export const profile: typeof en.profile = {
+	customerCode: 'Codice cliente {{code}}',
+	saved: 'Modifiche salvate',
+	offlineHint: 'Potrai salvare quando torni online.',
+	account: 'Account',
+	version: 'Favilla {{version}}',
+	personal: {
+		title: 'Dati personali',
+		introduction: 'I dati dell’intestatario, come compaiono in bolletta.',
+		firstName: 'Nome',
+		lastName: 'Cognome',
+		taxCode: 'Codice fiscale',
+	},
+	company: {
+		title: 'Dati aziendali',
+		introduction: 'I dati della tua azienda, come compaiono in bolletta.',
+		companyName: 'Ragione sociale',
+		vatNumber: 'Partita IVA',
+	},
+	contact: {
+		title: 'Recapiti',
+		introduction: 'Li usiamo per contattarti su bollette e forniture.',
+		phone: 'Telefono',
+		email: 'E-mail di contatto',
+		emailHint: 'Non cambia l’e-mail con cui accedi.',
+		postalAddress: 'Indirizzo postale',
+	},
+	supplies: { title: 'Forniture', showAll: 'Mostra tutte le {{supplyCount}} forniture' },
+	preferences: {
+		title: 'Preferenze',
+		language: 'Lingua',
+		theme: 'Tema',
+		system: 'Come sul telefono',
+		light: 'Chiaro',
+		dark: 'Scuro',
+	},
+	password: {
+		title: 'Cambia password',
+		introduction: 'Questo telefono resta collegato. Sugli altri dovrai accedere di nuovo.',
+		current: 'Password attuale',
+		new: 'Nuova password',
+		saved: 'Password modificata',
+	},
+	signInEmail: {
+		title: 'E-mail di accesso',
+		introduction: 'Ora accedi con {{email}}. Avviseremo questo indirizzo della modifica.',
+		new: 'Nuova e-mail',
+		saved: 'E-mail di accesso modificata',
+	},
+	signOut: {
+		action: 'Esci',
+		title: 'Vuoi uscire da Favilla?',
+		message:
+			'I dati offline, le bollette scaricate e i promemoria saranno rimossi da questo telefono. Il tuo account resta com’è.',
+	},
+	deletion: {
+		section: 'I tuoi dati',
+		action: 'Richiedi la cancellazione dei dati',
+		title: 'Vuoi cancellare i tuoi dati?',
+		message:
+			'Cancelleremo le credenziali, i messaggi, le preferenze di notifica e tutto ciò che hai inserito nell’app. L’operazione è definitiva.',
+		keptTitle: 'Cosa dobbiamo conservare',
+		keptMessage:
+			'Per legge conserviamo le bollette e i dati di fatturazione. Le forniture proseguono e le bollette non pagate restano dovute.',
+		confirm: 'Invia la richiesta',
+		received: 'Richiesta ricevuta',
+		receivedMessage:
+			'Data di invio: {{date}}. Puoi usare Favilla finché non completiamo la cancellazione.',
+	},
+};

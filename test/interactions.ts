@@ -1,0 +1,18 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { advanceTime } from './render-app';
+
+/** Presses the last button with this name, which is that of the dialog when one is open. */
+export async function pressButton(name: string | RegExp) {
+	const [button] = screen.getAllByRole('button', { name }).slice(-1);
+	await userEvent.press(button);
+	await advanceTime();
+}
+
+/** Types each value into the field with that label. */
+export async function fillFields(valuesByLabel: Record<string, string>) {
+	for (const [label, value] of Object.entries(valuesByLabel)) {
+		await fireEvent.changeText(screen.getByLabelText(label), value);
+	}
+	await advanceTime();
+}
