@@ -96,6 +96,7 @@ def build_upsert(
     assignments = ", ".join(f"{name} = excluded.{name}" for name in values if name != primary_key)
     return f"""
         INSERT INTO {table.name} ({", ".join(values)})
-        SELECT {", ".join(values.values())} FROM merged_row WHERE outcome <> 'unchanged'
+        SELECT {", ".join(values.values())} FROM merged_row
+        WHERE outcome <> 'unchanged' ORDER BY account_id
         ON CONFLICT ({primary_key}) DO UPDATE SET {assignments}
     """
