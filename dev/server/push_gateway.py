@@ -26,11 +26,12 @@ class Push(BaseModel):
 
 @dataclass
 class PushGateway:
-    """The state of the stand-in. Tests set the first four fields to change its responses."""
+    """The state of the stand-in. Tests set the first five fields to change its responses."""
 
     fault: Fault | None = None
     access_token: str | None = None
     unregistered_tokens: set[str] = field(default_factory=set)
+    rate_limited_tokens: set[str] = field(default_factory=set)
     # Expo refuses a request that mixes the tokens of several projects.
     foreign_project_tokens: set[str] = field(default_factory=set)
 
@@ -49,9 +50,9 @@ class PushGateway:
         if failure := await self._simulate_failure(request):
             return failure
         if len(pushes) > MAX_MESSAGE_COUNT:
-            return _build_error_response(400, "PUSH_TOO_MANY_NOTIFICATIONS")
+            return self._refuse_request(400, "PUSH_TOO_MANY_NOTIFICATIONS")
         if len({push.to in self.foreign_project_tokens for push in pushes}) > 1:
-            return _build_error_response(400, "PUSH_TOO_MANY_EXPERIENCE_IDS")
+            return self._refuse_request(400, "PUSH_TOO_MANY_EXPERIENCE_IDS")
         return JSONResponse({"data": [self._issue_ticket(push) for push in pushes]})
 
     async def get_receipts(
@@ -60,9 +61,10 @@ class PushGateway:
         if failure := await self._simulate_failure(request):
             return failure
         if len(ids) > MAX_RECEIPT_COUNT:
-            return _build_error_response(400, "PUSH_TOO_MANY_RECEIPTS")
+            return self._refuse_request(400, "PUSH_TOO_MANY_RECEIPTS")
         receipts = {
-            ticket_id: self._get_token_status(self.tokens_by_ticket_id[ticket_id])
+            ticket_id: self._get_token_error(self.tokens_by_ticket_id[ticket_id])
+            or {"status": "ok"}
             for ticket_id in ids
             if ticket_id in self.tokens_by_ticket_id
         }
@@ -79,34 +81,34 @@ class PushGateway:
     async def _simulate_failure(self, request: Request) -> JSONResponse | None:
         authorization = request.headers.get("Authorization")
         if self.access_token and authorization != f"Bearer {self.access_token}":
-            return _build_error_response(401, "UNAUTHORIZED")
+            return self._refuse_request(401, "UNAUTHORIZED")
         if self.fault is None:
             return None
-        self.failed_request_count += 1
         if self.fault == 429:
-            return _build_error_response(429, "TOO_MANY_REQUESTS")
+            return self._refuse_request(429, "TOO_MANY_REQUESTS")
+        response = self._refuse_request(500, "INTERNAL_SERVER_ERROR")
         if self.fault == "hang":
             # The body has been read, so the next ASGI message is the client's disconnection.
             await request.receive()
-        return _build_error_response(500, "INTERNAL_SERVER_ERROR")
+        return response
 
     def _issue_ticket(self, push: Push) -> dict[str, Any]:
-        if push.to in self.unregistered_tokens:
-            return self._get_token_status(push.to)
+        if error := self._get_token_error(push.to):
+            return error
         ticket_id = str(uuid.uuid4())
         self.tokens_by_ticket_id[ticket_id] = push.to
         self.pushes.append(push)
         return {"status": "ok", "id": ticket_id}
 
-    def _get_token_status(self, token: str) -> dict[str, Any]:
-        if token not in self.unregistered_tokens:
-            return {"status": "ok"}
-        return {
-            "status": "error",
-            "message": f'"{token}" is not a registered push notification recipient',
-            "details": {"error": "DeviceNotRegistered"},
-        }
+    def _get_token_error(self, token: str) -> dict[str, Any] | None:
+        if token in self.unregistered_tokens:
+            code = "DeviceNotRegistered"
+        elif token in self.rate_limited_tokens:
+            code = "MessageRateExceeded"
+        else:
+            return None
+        return {"status": "error", "message": code, "details": {"error": code}}
 
-
-def _build_error_response(status_code: int, code: str) -> JSONResponse:
-    return JSONResponse({"errors": [{"code": code, "message": code}]}, status_code)
+    def _refuse_request(self, status_code: int, code: str) -> JSONResponse:
+        self.failed_request_count += 1
+        return JSONResponse({"errors": [{"code": code, "message": code}]}, status_code)

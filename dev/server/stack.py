@@ -10,7 +10,6 @@ from contextlib import ExitStack, contextmanager
 from tempfile import TemporaryDirectory
 
 import psycopg
-from dev.server.demo import load_demo_data
 from redis import Redis, RedisError
 
 from dev.server.database import (
@@ -19,6 +18,7 @@ from dev.server.database import (
     create_temporary_database,
     prepare_development_database,
 )
+from dev.server.demo import load_demo_data
 from dev.server.environment import (
     DATA_DIRECTORY,
     DEV_DIRECTORY,

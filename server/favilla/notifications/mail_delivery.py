@@ -73,7 +73,8 @@ async def _attempt_delivery(smtp_url: str, mail: EmailMessage) -> bool:
     except aiosmtplib.SMTPRecipientsRefused as error:
         refusal = error.recipients[0]
         logger.warning("mail_recipient_refused", code=refusal.code)
-        return refusal.code >= 500
+        # Class 5.7 is a policy refusal, such as a denied relay, which the operator can correct.
+        return refusal.code >= 500 and not refusal.message.startswith("5.7.")
     except (aiosmtplib.SMTPException, OSError) as error:
         logger.warning("mail_not_sent", error=type(error).__name__)
         return False
