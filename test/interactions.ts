@@ -16,3 +16,8 @@ export async function fillFields(valuesByLabel: Record<string, string>) {
 	}
 	await advanceTime();
 }
+
+export async function selectTab(name: string) {
+	await userEvent.press(screen.getByRole('tab', { name }));
+	await advanceTime();
+}

@@ -18,6 +18,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 /** A component of its own, so that a sync does not render the navigator again. */
 function SessionEffects({ session }: { session: Session }) {
 	useSync();
+	useAccountLanguage();
 	useLiveUpdates(session.token);
 	useReadStateSync();
 	usePushRegistration();
@@ -28,7 +29,6 @@ function SessionEffects({ session }: { session: Session }) {
 }
 
 function SignedInStack() {
-	useAccountLanguage();
 	const isOnline = useIsOnline();
 
 	return (
