@@ -5,8 +5,10 @@ const UNTRANSPILED_PACKAGES = [
 	'@expo',
 	'@shopify/flash-list',
 	'd3-',
+	'fast-check',
 	'internmap',
 	'lucide-react-native',
+	'pure-rand',
 	'standard-navigation',
 ];
 

@@ -1,6 +1,7 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
@@ -52,4 +53,9 @@ export function addMonths(date: CalendarDate, monthCount: number): CalendarDate 
 /** Returns a negative count when `to` is before `from`. */
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
 	return differenceInCalendarDays(parseISO(to), parseISO(from));
+}
+
+/** Counts month boundaries: 31 January to 1 February is 1. */
+export function countMonthsBetween(from: CalendarDate, to: CalendarDate): number {
+	return differenceInCalendarMonths(parseISO(to), parseISO(from));
 }

@@ -1,4 +1,4 @@
-import type { Reading } from '@/src/api/generated';
+import type { Reading, Unit } from '@/src/api/generated';
 
 import { addMonths, type CalendarDate, getMonthEnd } from './calendar';
 
@@ -15,6 +15,15 @@ export type MonthlyReading = MonthlyValue & { reading: Reading };
 
 /** The months of one supply that have a value, oldest first. */
 export type Series<Entry extends MonthlyValue = MonthlyValue> = readonly Entry[];
+
+/** What the values of a series measure. `EUR` values are cents. */
+export type SeriesUnit = Unit | 'EUR';
+
+export type ChartBar = {
+	month: CalendarDate;
+	entry: MonthlyValue | undefined;
+	lastYear: MonthlyValue | undefined;
+};
 
 export type BarVariant = 'actual' | 'estimated' | 'partial' | 'zero' | 'missing';
 
@@ -50,6 +59,11 @@ export function findCompleteMonth<Entry extends MonthlyValue>(
 	return series.find((entry) => entry.month === month && !entry.isPartial);
 }
 
+/** Returns the same month of the year before, when it is complete. */
+export function findLastYear(series: Series, month: CalendarDate): MonthlyValue | undefined {
+	return findCompleteMonth(series, addMonths(month, -12));
+}
+
 export function findLatestCompleteMonth<Entry extends MonthlyValue>(
 	series: Series<Entry>
 ): Entry | undefined {
@@ -67,6 +81,14 @@ export function listMonths(endMonth: CalendarDate, monthCount: number): Calendar
 	return Array.from({ length: monthCount }, (_, index) =>
 		addMonths(endMonth, index + 1 - monthCount)
 	);
+}
+
+export function buildChartBars(series: Series, months: readonly CalendarDate[]): ChartBar[] {
+	return months.map((month) => ({
+		month,
+		entry: findMonth(series, month),
+		lastYear: findLastYear(series, month),
+	}));
 }
 
 export function getBarVariant(entry: MonthlyValue | undefined): BarVariant {

@@ -1,5 +1,11 @@
-import { addMonths, type CalendarDate } from './calendar';
-import { findCompleteMonth, type MonthlyValue, type Series } from './consumption-series';
+import { addMonths, type CalendarDate, countMonthsBetween, getYear } from './calendar';
+import {
+	findCompleteMonth,
+	findLastYear,
+	listMonths,
+	type MonthlyValue,
+	type Series,
+} from './consumption-series';
 
 const FEEDBACK_THRESHOLD_PERCENT = 10;
 
@@ -13,6 +19,15 @@ export type Comparison = {
 	/** The month minus its base, or null when either is missing or partial. */
 	difference: number | null;
 	percentChange: number | null;
+	isEstimated: boolean;
+};
+
+export type YearToDate = {
+	total: number;
+	lastYearTotal: number;
+	percentChange: number | null;
+	/** How many months since January are missing or partial in either year. */
+	skippedMonthCount: number;
 	isEstimated: boolean;
 };
 
@@ -106,4 +121,28 @@ export function getFeedback(
 	return percentChange === null
 		? null
 		: { trend: getTrend(percentChange), baseMonth, isEstimated };
+}
+
+/**
+ * Sums January to `endMonth` in its year and the year before. A month counts only when it is
+ * complete in both, so that a gap never reads as a saving. Null when no month does.
+ */
+export function calculateYearToDate(series: Series, endMonth: CalendarDate): YearToDate | null {
+	const monthCount = countMonthsBetween(`${getYear(endMonth)}-01-01`, endMonth) + 1;
+	const pairs = listMonths(endMonth, monthCount).flatMap((month) => {
+		const current = findCompleteMonth(series, month);
+		const base = findLastYear(series, month);
+		return current && base ? { current, base } : [];
+	});
+	if (pairs.length === 0) return null;
+	const total = sumValues(pairs.map(({ current }) => current.value));
+	const lastYearTotal = sumValues(pairs.map(({ base }) => base.value));
+
+	return {
+		total,
+		lastYearTotal,
+		percentChange: calculatePercentChange(total, lastYearTotal),
+		skippedMonthCount: monthCount - pairs.length,
+		isEstimated: pairs.some(({ current, base }) => current.isEstimated || base.isEstimated),
+	};
 }
