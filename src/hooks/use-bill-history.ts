@@ -13,10 +13,15 @@ function appendOlderBills(recentBills: Bill[], olderBills: Bill[] = []): Bill[] 
 }
 
 /** Returns the synced bills at once, and appends the older ones when the server has sent them. */
-export function useBillHistory(): { bills: Resource<Bill[]>; olderBillsState: OlderBillsState } {
+export function useBillHistory({ shouldFetchOlder = true } = {}): {
+	bills: Resource<Bill[]>;
+	olderBillsState: OlderBillsState;
+} {
 	const { data: recent, error } = useBills();
 	const olderCursor = recent?.olderCursor ?? null;
-	const { data: olderBills, isError } = useQuery(createOlderBillsQuery(olderCursor));
+	const { data: olderBills, isError } = useQuery(
+		createOlderBillsQuery(shouldFetchOlder ? olderCursor : null)
+	);
 	const bills = { data: recent && appendOlderBills(recent.items, olderBills), error };
 
 	if (olderCursor === null || olderBills) return { bills, olderBillsState: 'loaded' };

@@ -50,9 +50,16 @@ export function BarMark({ variant, x, width, baselineY, height, color, isSelecte
 	const isOutlined = variant === 'estimated' || variant === 'partial';
 	const inset = isOutlined ? OUTLINE_WIDTH / 2 : 0;
 	const fills = { actual: color, zero: color, estimated: `url(#${patternId})`, partial: 'none' };
+	const shape = {
+		x: x + inset,
+		y: (height < 0 ? baselineY : baselineY - barHeight) + inset,
+		width: width - 2 * inset,
+		height: barHeight - 2 * inset,
+		rx: Math.min(MAX_CORNER_RADIUS, width / 4, barHeight / 2),
+	};
 
 	return (
-		<G opacity={isSelected || variant === 'zero' ? 1 : UNSELECTED_OPACITY}>
+		<G>
 			{variant === 'estimated' && (
 				<Defs>
 					<Pattern
@@ -66,12 +73,11 @@ export function BarMark({ variant, x, width, baselineY, height, color, isSelecte
 					</Pattern>
 				</Defs>
 			)}
+			{/* Hides the grid lines and last year's bar behind a translucent or hollow bar. */}
+			<Rect {...shape} fill={colors.surface} />
 			<Rect
-				x={x + inset}
-				y={(height < 0 ? baselineY : baselineY - barHeight) + inset}
-				width={width - 2 * inset}
-				height={barHeight - 2 * inset}
-				rx={Math.min(MAX_CORNER_RADIUS, width / 4, barHeight / 2)}
+				{...shape}
+				opacity={isSelected || variant === 'zero' ? 1 : UNSELECTED_OPACITY}
 				fill={fills[variant]}
 				stroke={isOutlined ? color : 'none'}
 				strokeWidth={OUTLINE_WIDTH}

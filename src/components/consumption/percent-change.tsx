@@ -1,6 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/src/components/ui/icon';
@@ -15,19 +16,33 @@ function getAppearance(percent: number) {
 	return { icon: Minus, color: 'muted' } as const;
 }
 
-type PercentChangeProps = { percent: number | null; variant?: keyof typeof ICON_SIZES };
+type PercentChangeProps = {
+	percent: number | null;
+	variant?: keyof typeof ICON_SIZES;
+	isEstimated?: boolean;
+};
 
 /** A trend icon and a signed percentage, or "—" when `percent` is null. */
-export function PercentChange({ percent, variant = 'caption' }: PercentChangeProps) {
+export function PercentChange({
+	percent,
+	variant = 'caption',
+	isEstimated = false,
+}: PercentChangeProps) {
+	const { t } = useTranslation();
 	const { formatPercentChange } = useFormatters();
 	const { icon, color } = getAppearance(percent ?? 0);
 
 	return (
-		<View className="flex-row items-center gap-1">
+		<View className="flex-row flex-wrap items-center gap-x-1">
 			{percent !== null && <Icon icon={icon} color={color} size={ICON_SIZES[variant]} />}
 			<Text variant={variant} weight="semibold" color={color} className="shrink">
 				{percent === null ? '—' : formatPercentChange(percent)}
 			</Text>
+			{percent !== null && isEstimated && (
+				<Text variant="caption" color="muted">
+					{t('common.estimated')}
+				</Text>
+			)}
 		</View>
 	);
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,11 +9,14 @@ import { PullToRefresh } from './pull-to-refresh';
 /** Keeps the focused field's error line above the keyboard as well. */
 const KEYBOARD_CLEARANCE = 72;
 
+type TabScreenProps = PropsWithChildren<HeaderProps & { subtitle?: ReactNode }>;
+
 /** A tab with scrolling content and pull to refresh. A list tab uses `TabHeader` directly. */
-export function TabScreen({ children, ...header }: PropsWithChildren<HeaderProps>) {
+export function TabScreen({ children, subtitle, ...header }: TabScreenProps) {
 	return (
 		<View className="flex-1">
 			<TabHeader {...header} />
+			{subtitle && <View className="-mt-4 min-h-4 flex-row px-4">{subtitle}</View>}
 			<ScrollView refreshControl={<PullToRefresh />} contentContainerStyle={{ flexGrow: 1 }}>
 				<View className="grow gap-3 px-4 pb-6">{children}</View>
 			</ScrollView>

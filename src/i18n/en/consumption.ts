@@ -1,1 +1,81 @@
-export const consumption = {};
+export const consumption = {
+	commodityTabs: 'Commodity',
+	supplyPicker: {
+		name: 'Supply',
+		label: '{{pointCode}} · {{position}} of {{total}}',
+	},
+	closedOn: 'Closed on {{date}}',
+	unitTabs: 'Usage or cost',
+	euro: 'Euro',
+	rangeTabs: 'Months shown',
+	rangeLength: '{{length}} mo',
+	earlierMonths: 'Earlier months',
+	laterMonths: 'Later months',
+	chart: {
+		label: 'Monthly chart',
+		average: 'Average {{value}}',
+		lastYear: 'Year before',
+		partial: 'partial',
+		estimated: 'estimated',
+		lastYearValue: 'year before {{value}}',
+		thousands: '{{value}}k',
+	},
+	missing: { usage: 'No reading', cost: 'No cost data' },
+	partial: { usage: 'Partial reading', cost: 'Partly billed' },
+	versus: 'vs {{month}}',
+	savings: {
+		saved: 'You saved {{quantity}}',
+		usedMore: 'You used {{quantity}} more',
+		same: 'Same as the year before',
+		noHistory: 'Not enough history',
+		noHistoryHint: 'Savings need a reading for {{month}}.',
+		base: 'Compared with {{month}}',
+		partialTitle: 'Reading up to {{date}}',
+		partialHint: 'This month is incomplete, so it is left out of the average and comparisons.',
+		missingTitle: 'No reading for {{month}}',
+		missingHint: 'This month is left out of the average and comparisons.',
+	},
+	feedback: { up: 'Usage up noticeably', down: 'Good, usage down', stable: 'Stable' },
+	costs: {
+		explanation:
+			'Each bill, taxes and credits included, is spread evenly over the days it covers. A month fills in as its bills arrive.',
+		loading: 'Loading the bills for earlier months…',
+		offline: 'Costs up to {{month}} need a connection.',
+		unavailable: 'We could not load the costs up to {{month}}.',
+	},
+	compare: {
+		title: 'Compare any two months',
+		month: 'Month',
+		baseMonth: 'Compared with',
+		previousYear: 'Previous year',
+		nextYear: 'Next year',
+		more: '{{value}} more than in {{month}}',
+		less: '{{value}} less than in {{month}}',
+		same: 'The same as in {{month}}',
+	},
+	yearToDate: {
+		title: 'Year to date',
+		base: 'vs the same months of {{year}}',
+		skipped_one: 'Leaves out {{count}} month that is not complete in both years.',
+		skipped_other: 'Leaves out {{count}} months that are not complete in both years.',
+	},
+	timeBands: {
+		title: 'Time bands',
+		f1: { name: 'F1 · Peak', hours: 'Mon–Fri 8:00–19:00' },
+		f2: { name: 'F2 · Mid-peak', hours: 'Mon–Fri 7:00–8:00 and 19:00–23:00, Sat 7:00–23:00' },
+		f3: { name: 'F3 · Off-peak', hours: 'Nights, Sundays and holidays' },
+		explanation:
+			'Your meter records when you use electricity. If your tariff has a price for each band, run appliances in the cheapest one.',
+	},
+	noReadings: {
+		active: {
+			title: 'No readings yet',
+			message: 'The first reading usually arrives after the first full month of supply.',
+		},
+		closed: {
+			title: 'No readings',
+			message: 'This supply is closed and has no readings on record.',
+		},
+		action: 'See your bills',
+	},
+};
