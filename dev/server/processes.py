@@ -36,10 +36,10 @@ def is_port_open(port: int) -> bool:
 
 @contextmanager
 def run_process(
-    command: list[str], environment: Environment, port: int | None = None
+    command: list[str], environment: Environment, port: int | None = None, stdout: int | None = None
 ) -> Iterator[Process]:
     """Run `command` until the context exits. With `port`, wait until it accepts connections."""
-    process = subprocess.Popen(command, cwd=SERVER_DIRECTORY, env={**os.environ, **environment})
+    process = subprocess.Popen(command, cwd=SERVER_DIRECTORY, env={**os.environ, **environment}, stdout=stdout)
     try:
         if port is not None:
             wait_until(lambda: process.poll() is not None or is_port_open(port))
@@ -65,11 +65,16 @@ def run_redis(port: int | None = None) -> Iterator[str]:
 
 
 def run_api(
-    environment: Environment, port: int, host: str = "127.0.0.1"
+    environment: Environment,
+    port: int,
+    *,
+    host: str = "127.0.0.1",
+    factory: str = "favilla.main:create_app",
+    stdout: int | None = None,
 ) -> AbstractContextManager[Process]:
-    uvicorn = [sys.executable, "-m", "uvicorn", "favilla.main:create_app", "--factory"]
+    uvicorn = [sys.executable, "-m", "uvicorn", factory, "--factory"]
     options = ["--host", host, "--port", str(port), "--log-level", "warning"]
-    return run_process([*uvicorn, *options], environment, port)
+    return run_process([*uvicorn, *options], environment, port, stdout)
 
 
 def run_worker(environment: Environment) -> AbstractContextManager[Process]:

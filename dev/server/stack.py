@@ -59,7 +59,7 @@ def run_stack(ports: Ports, *, is_temporary: bool) -> None:
         # The API starts last, so a successful /health means that the demo data is loaded.
         asyncio.run(load_demo_data(settings))
         host = "127.0.0.1" if is_temporary else "0.0.0.0"  # noqa: S104
-        processes["API"] = stack.enter_context(run_api(environment, ports.api, host))
+        processes["API"] = stack.enter_context(run_api(environment, ports.api, host=host))
         _print_summary(ports)
 
         while True:

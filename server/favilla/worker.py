@@ -34,19 +34,12 @@ settings = Settings()
 app = Celery("favilla", broker=settings.redis_url)
 app.conf.update(
     worker_pool="threads",
+    # The spare threads run the periodic tasks, and the polls that find their channel busy.
     worker_concurrency=2 * DRAINS_PER_CHANNEL + 4,
     broker_connection_max_retries=None,
     task_ignore_result=True,
+    # The schedule is fixed, so beat needs no state file.
     beat_scheduler="celery.beat:Scheduler",
-    beat_schedule={
-        task_name: {"task": f"{__name__}.{task_name}", "schedule": schedule}
-        for task_name, schedule in {
-            "drain_mails": POLL_INTERVAL_SECONDS,
-            "drain_pushes": POLL_INTERVAL_SECONDS,
-            "check_push_receipts": crontab(minute="*/15"),
-            "delete_expired_rows": crontab(minute=5),
-        }.items()
-    },
 )
 
 
@@ -111,3 +104,9 @@ def check_push_receipts() -> None:
 @app.task
 def delete_expired_rows() -> None:
     runtime.portal.call(cleanup.delete_expired_rows, runtime.database)
+
+
+app.add_periodic_task(POLL_INTERVAL_SECONDS, drain_mails.s())
+app.add_periodic_task(POLL_INTERVAL_SECONDS, drain_pushes.s())
+app.add_periodic_task(crontab(minute="*/15"), check_push_receipts.s())
+app.add_periodic_task(crontab(minute=5), delete_expired_rows.s())

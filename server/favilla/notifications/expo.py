@@ -8,6 +8,7 @@ from exponent_server_sdk import PushClient, PushMessage, PushReceipt, PushServer
 from limits import RateLimitItemPerSecond
 from limits.aio.storage import RedisStorage
 from limits.aio.strategies import MovingWindowRateLimiter
+from redis import RedisError
 from requests import RequestException
 
 from favilla.core.settings import Settings
@@ -18,7 +19,7 @@ RATE_LIMIT = RateLimitItemPerSecond(600)
 RATE_LIMIT_POLL_SECONDS = 0.02
 REQUEST_TIMEOUT_SECONDS = 10
 
-EXPO_ERRORS = (PushServerError, RequestException)
+SEND_ERRORS = (PushServerError, RequestException, RedisError)
 
 
 class ExpoClient:
@@ -33,7 +34,7 @@ class ExpoClient:
         self._limiter = MovingWindowRateLimiter(storage)
 
     async def send_pushes(self, pushes: Sequence[PushMessage]) -> list[PushTicket]:
-        """Return a ticket for each of up to `MAX_PUSH_COUNT` pushes, or raise `EXPO_ERRORS`."""
+        """Return a ticket for each of up to `MAX_PUSH_COUNT` pushes, or raise `SEND_ERRORS`."""
         while not await self._limiter.hit(RATE_LIMIT, "expo", cost=len(pushes)):  # noqa: ASYNC110
             await asyncio.sleep(RATE_LIMIT_POLL_SECONDS)
         try:
@@ -49,7 +50,7 @@ class ExpoClient:
         return await self.send_pushes(pushes[:middle]) + await self.send_pushes(pushes[middle:])
 
     async def fetch_receipts(self, ticket_ids: Sequence[str]) -> list[PushReceipt]:
-        """Return the receipts that are ready, or raise `EXPO_ERRORS`."""
+        """Return the receipts that are ready."""
         tickets = [PushTicket(None, None, None, None, id=ticket_id) for ticket_id in ticket_ids]
         # Unlike `check_receipts`, this method sends the access token.
         return list(await asyncio.to_thread(self._sdk.check_receipts_multiple, tickets))

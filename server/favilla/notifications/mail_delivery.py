@@ -30,6 +30,8 @@ async def send_next_mail(database: Database, settings: Settings) -> bool:
         row_ids = await claim_due_rows(session, col(Outbox.priority) == OutboxPriority.MAIL, 1)
         if not row_ids:
             return False
+        # With its lease committed first, a row that cannot be prepared does not block the others.
+        await session.commit()
         mail = await _prepare_mail(session, settings, await session.get_one(Outbox, row_ids[0]))
         await session.commit()
 

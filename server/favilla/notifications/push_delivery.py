@@ -12,7 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from favilla.core.database import AnyRow, Database
 from favilla.messages.models import Message, MessageCategory
-from favilla.notifications.expo import EXPO_ERRORS, MAX_PUSH_COUNT, ExpoClient, get_error_code
+from favilla.notifications.expo import SEND_ERRORS, MAX_PUSH_COUNT, ExpoClient, get_error_code
 from favilla.notifications.models import (
     NotificationPref,
     Outbox,
@@ -86,7 +86,7 @@ async def _request_tickets(expo: ExpoClient, deliveries: Sequence[AnyRow]) -> li
     try:
         for start in range(0, len(pushes), MAX_PUSH_COUNT):
             tickets += await expo.send_pushes(pushes[start : start + MAX_PUSH_COUNT])
-    except EXPO_ERRORS as error:
+    except SEND_ERRORS as error:
         logger.warning(
             "pushes_not_sent", error=type(error).__name__, count=len(pushes) - len(tickets)
         )
