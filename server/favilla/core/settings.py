@@ -1,5 +1,6 @@
 """Settings, read from the environment or from a `.env` file in the working directory."""
 
+from ipaddress import ip_network
 from pathlib import Path
 from typing import Annotated, Literal
 
@@ -10,6 +11,12 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 def _split_commas(value: str | list[str]) -> list[str]:
     return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+def _check_networks(values: list[str]) -> list[str]:
+    for value in values:
+        ip_network(value)
+    return values
 
 
 def _check_rate_limit(value: str) -> str:
@@ -51,6 +58,6 @@ class Settings(DatabaseSettings):
     expo_push_url: HttpUrl
     expo_access_token: SecretStr | None = None
     cors_origins: CommaSeparated = []
-    trusted_proxies: CommaSeparated = []
+    trusted_proxies: Annotated[CommaSeparated, AfterValidator(_check_networks)] = []
     auth_rate_limit: Annotated[str, AfterValidator(_check_rate_limit)] = "10/15 minutes"
     log_level: Literal["debug", "info", "warning", "error"] = "info"
