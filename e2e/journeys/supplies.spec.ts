@@ -28,13 +28,13 @@ test('a meter reading is refused, confirmed, corrected and listed once for the b
 	await page.getByRole('button', { name: 'Send your gas reading' }).click();
 
 	await sendDigits('3999');
-	await expect(page.getByText('lower than the last reading, 4,000 Sm3')).toBeVisible();
+	await expect(page.getByText('lower than the last reading, 4000 Sm3')).toBeVisible();
 
 	await sendDigits('41420');
 	await page.getByRole('button', { name: 'Yes, send it' }).click();
 	await page.getByRole('button', { name: 'Correct reading' }).click();
 	await sendDigits('4142');
-	await expect(page.getByText('4,142 Sm3', { exact: true })).toBeVisible();
+	await expect(page.getByText('4142 Sm3', { exact: true })).toBeVisible();
 
 	const { items } = await (await backOffice.send('GET', '/self-readings?limit=500')).json();
 	const pendingReadings = items.filter(({ pointCode }) => pointCode === supply.pointCode);
@@ -74,6 +74,6 @@ test('the price notice on Home opens the supply, where the fault number can be c
 		});
 		return urls;
 	});
-	await page.getByRole('button', { name: 'Call 800000002' }).click();
+	await page.getByRole('button', { name: 'Call 800 000 002' }).click();
 	await expect.poll(() => dialledUrls.jsonValue()).toEqual(['tel:800000002']);
 });

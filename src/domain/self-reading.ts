@@ -4,6 +4,7 @@ import type { Reading, SelfReading, Supply } from '@/src/api/generated';
 
 import { type CalendarDate, countDaysBetween, getRomeDate } from './calendar';
 import { buildReadingSeries } from './consumption-series';
+import { UNITS } from './sites';
 import { failWith } from './validation';
 
 const MAX_METER_DIGITS = 9;
@@ -86,6 +87,11 @@ export function getLastKnownValue(
 	return listMeterHistory(supply, recentSelfReadings).sort(
 		(first, second) => second.value - first.value
 	)[0];
+}
+
+/** "4821 Sm3". It has no thousands separator, because on a meter a comma starts the decimals. */
+export function formatMeterValue(supply: Supply, value: number): string {
+	return `${value}\u00A0${UNITS[supply.commodity]}`;
 }
 
 export function getMaxDigitCount(supply: Supply): number {

@@ -239,3 +239,22 @@ test('only one prompt shows when a window is open and price terms are ending', a
 	expect(getButton(/Send your gas reading/)).toBeOnTheScreen();
 	expect(screen.queryByText(/price ends soon/)).not.toBeOnTheScreen();
 });
+
+test('a prompt about another site names its street', async () => {
+	await renderApp({
+		supplies: [
+			buildSupply(),
+			{ ...gasSupply, address: 'Via Zeta 2, Milano', priceEndDate: '2027-02-01' },
+		],
+	});
+
+	expect(getButton(/Your gas price ends soon/)).toHaveTextContent(/1 Feb Via Zeta 2/);
+});
+
+test('the first load shows a skeleton', async () => {
+	await renderApp({
+		prepare: ({ api }) => api.onEveryRequest().reply(() => new Promise(() => {})),
+	});
+
+	expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});

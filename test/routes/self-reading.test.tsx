@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSelfReading, buildSupply } from '../factories';
-import { advanceTime, renderApp } from '../render-app';
+import { pressButton } from '../interactions';
+import { renderApp } from '../render-app';
 
 const SUBMIT_ROUTE = /\/supplies\/supply-1\/self-reading$/;
 
@@ -32,11 +33,6 @@ function renderSelfReading({ supply = {}, ...options } = {}) {
 
 function getField() {
 	return screen.getByLabelText('Meter reading in Sm3');
-}
-
-async function pressButton(name: string) {
-	await fireEvent.press(screen.getByRole('button', { name }));
-	await advanceTime();
 }
 
 async function sendDigits(digits: string) {
@@ -71,7 +67,7 @@ test('a value below the last one is refused with that value and not sent', async
 
 	await sendDigits('3999');
 
-	expect(screen.getByText(/lower than the last reading, 4,000 Sm3/)).toBeOnTheScreen();
+	expect(screen.getByText(/lower than the last reading, 4000 Sm3/)).toBeOnTheScreen();
 	expect(listSentValues(api)).toEqual([]);
 });
 
@@ -100,8 +96,8 @@ test('a correction replaces the value in the history', async () => {
 
 	await sendDigits('4231');
 
-	expect(screen.getByText('4,231 Sm3')).toBeOnTheScreen();
-	expect(screen.queryByText('4,321 Sm3')).not.toBeOnTheScreen();
+	expect(screen.getByText('4231 Sm3')).toBeOnTheScreen();
+	expect(screen.queryByText('4321 Sm3')).not.toBeOnTheScreen();
 });
 
 test('a timeout keeps the digits, and the retry sends them again', async () => {
@@ -113,7 +109,7 @@ test('a timeout keeps the digits, and the retry sends them again', async () => {
 	acceptSubmissions(api);
 	await pressButton('Send reading');
 
-	expect(screen.getAllByText('4,142 Sm3')).toHaveLength(1);
+	expect(screen.getAllByText('4142 Sm3')).toHaveLength(1);
 });
 
 test('a window that the back office has closed since the last sync replaces the form', async () => {
@@ -148,4 +144,15 @@ test('leaving with typed digits asks first', async () => {
 	await pressButton('Back');
 
 	expect(app.getPathname()).toBe('/supplies/supply-1/self-reading');
+});
+
+test('after sending, Back returns to a Home with no prompt', async () => {
+	const app = await renderSelfReading({ url: '/' });
+	await pressButton(/Send your gas reading/);
+	await sendDigits('4142');
+
+	await pressButton('Back');
+
+	expect(app.getPathname()).toBe('/');
+	expect(screen.queryByText('Send your gas reading')).not.toBeOnTheScreen();
 });

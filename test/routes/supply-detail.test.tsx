@@ -24,7 +24,7 @@ test('a tap on the fault number opens the dialler', async () => {
 	const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
 	await renderSupply({ faultPhone: '800000001' });
 
-	await fireEvent.press(screen.getByRole('button', { name: 'Call 800000001' }));
+	await fireEvent.press(screen.getByRole('button', { name: 'Call 800 000 001' }));
 
 	expect(openUrl).toHaveBeenCalledWith('tel:800000001');
 });
@@ -33,10 +33,10 @@ test('a device with no dialler says which number to dial', async () => {
 	jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No handler for tel:'));
 	await renderSupply({ faultPhone: '800000001' });
 
-	await fireEvent.press(screen.getByRole('button', { name: 'Call 800000001' }));
+	await fireEvent.press(screen.getByRole('button', { name: 'Call 800 000 001' }));
 	await advanceTime();
 
-	expect(screen.getByText(/Dial 800000001 from a phone/)).toBeOnTheScreen();
+	expect(screen.getByText(/Dial 800 000 001 from a phone/)).toBeOnTheScreen();
 });
 
 test('the gas-smell warning comes before the fault number', async () => {
@@ -46,7 +46,7 @@ test('the gas-smell warning comes before the fault number', async () => {
 
 	expect(texts.map((text) => text.props.children)).toEqual([
 		'If you smell gas',
-		'Call 800000002',
+		'Call 800 000 002',
 	]);
 });
 

@@ -1,7 +1,6 @@
 import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,6 +25,9 @@ import { capitalize } from '@/src/utils/formatters';
 
 import { MiniChart } from './mini-chart';
 
+/** The longest quantity that fits a card at title size on a 320-point phone: "12,345". */
+const MAX_LARGE_QUANTITY_LENGTH = 6;
+
 function CardHeader({ supply, showsPointCode }: { supply: Supply; showsPointCode: boolean }) {
 	const { t } = useTranslation();
 	const colors = useColors();
@@ -38,12 +40,11 @@ function CardHeader({ supply, showsPointCode }: { supply: Supply; showsPointCode
 			end={{ x: 1, y: 1 }}
 		>
 			<View className="py-3 pl-3.5 pr-2">
-				<View className="flex-row items-center gap-1">
+				<View className="flex-row items-center gap-1.5">
 					<Icon icon={COMMODITY_ICONS[commodity]} color={commodity} size={16} />
 					<Text weight="semibold" color={commodity} className="flex-1">
 						{t(`common.commodity.${commodity}`)}
 					</Text>
-					<Icon icon={ChevronRight} size={16} />
 				</View>
 				{showsPointCode && (
 					<Text variant="footnote" color="muted">
@@ -62,6 +63,7 @@ function MonthFigures({ series, entry, unit }: MonthFiguresProps) {
 	const { formatDate, formatQuantity } = useFormatters();
 	const today = useToday();
 	const change = compareWithPreviousMonth(series, entry.month);
+	const quantity = formatQuantity(entry.value);
 	const isWithinYear = entry.month > addMonths(today, -12);
 	const monthLabels = [
 		capitalize(formatDate(entry.month, isWithinYear ? 'month' : 'monthShortYear')),
@@ -79,8 +81,11 @@ function MonthFigures({ series, entry, unit }: MonthFiguresProps) {
 				{monthLabels.filter(Boolean).join(' · ')}
 			</Text>
 			<View className="flex-row flex-wrap items-baseline gap-x-1">
-				<Text variant="title" numberOfLines={1} adjustsFontSizeToFit className="shrink">
-					{formatQuantity(entry.value)}
+				<Text
+					variant={quantity.length > MAX_LARGE_QUANTITY_LENGTH ? 'subtitle' : 'title'}
+					weight="bold"
+				>
+					{quantity}
 				</Text>
 				<Text variant="caption" color="muted">
 					{unit}
@@ -119,7 +124,7 @@ export function ConsumptionCard({ supply, series, isWide, showsPointCode }: Cons
 			<View
 				className={clsx(
 					'grow justify-between gap-3 px-3.5 pb-3 pt-2',
-					isWide && 'flex-row items-center'
+					isWide && 'flex-row items-end'
 				)}
 			>
 				<View className={clsx(isWide && 'flex-1')}>
@@ -143,7 +148,7 @@ export function ConsumptionCard({ supply, series, isWide, showsPointCode }: Cons
 						commodity={supply.commodity}
 						series={series}
 						endMonth={entry?.month ?? addMonths(getMonthStart(today), -1)}
-						height={isWide ? 60 : 40}
+						height={isWide ? 54 : 40}
 					/>
 				</View>
 			</View>

@@ -8,7 +8,7 @@ import { Card } from '@/src/components/ui/card';
 import { IconCircle } from '@/src/components/ui/icon';
 import { PressableRow } from '@/src/components/ui/row';
 import { pickHomePrompt } from '@/src/domain/home';
-import { getStreet } from '@/src/domain/sites';
+import { getStreet, groupSites } from '@/src/domain/sites';
 import { useSelfReadings } from '@/src/hooks/use-account-data';
 import { useFormatters } from '@/src/hooks/use-language';
 import { useToday } from '@/src/hooks/use-today';
@@ -25,6 +25,7 @@ export function PromptCard({ supplies }: { supplies: Supply[] }) {
 	const { kind, supply, deadline } = prompt;
 	const isSelfReading = kind === 'selfReading';
 	const deadlineText = t(`home.prompts.${kind}.deadline`, { date: formatDay(deadline, today) });
+	const hasSeveralSites = groupSites(supplies).length > 1;
 
 	return (
 		<Card>
@@ -36,7 +37,9 @@ export function PromptCard({ supplies }: { supplies: Supply[] }) {
 					/>
 				}
 				title={t(`home.prompts.${kind}.${supply.commodity}`)}
-				subtitle={`${deadlineText} · ${getStreet(supply.address)}`}
+				subtitle={
+					hasSeveralSites ? `${deadlineText}\n${getStreet(supply.address)}` : deadlineText
+				}
 				onPress={() =>
 					router.push(
 						isSelfReading

@@ -6,10 +6,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import type { FieldCode, Supply } from '@/src/api/generated';
 import { Text } from '@/src/components/ui/text';
 import { InlineError } from '@/src/components/ui/text-field';
-import { getMaxDigitCount, type MeterValue } from '@/src/domain/self-reading';
+import { formatMeterValue, getMaxDigitCount, type MeterValue } from '@/src/domain/self-reading';
 import { UNITS } from '@/src/domain/sites';
 import type { ApiForm } from '@/src/hooks/use-api-form';
-import { useFormatters } from '@/src/hooks/use-language';
 
 import { MeterRegister } from './meter-register';
 
@@ -22,20 +21,18 @@ type MeterFieldProps = {
 /** One real text input under the drawn register takes the taps, number pad and screen reader. */
 export function MeterField({ form, supply, lastKnown }: MeterFieldProps) {
 	const { t } = useTranslation();
-	const { formatQuantity } = useFormatters();
 	const [isFocused, setIsFocused] = useState(false);
 	const {
 		field: { ref, value, onChange },
 		fieldState: { error },
 	} = useController({ control: form.control, name: 'value' });
 
-	const unit = UNITS[supply.commodity];
 	const errorMessages: Partial<Record<FieldCode, string>> = {
 		required: t('supplies.selfReading.errors.required'),
 		below_last_reading:
 			lastKnown &&
 			t('supplies.selfReading.errors.belowLast', {
-				value: `${formatQuantity(lastKnown.value)} ${unit}`,
+				value: formatMeterValue(supply, lastKnown.value),
 			}),
 	};
 	const errorMessage =
@@ -44,7 +41,7 @@ export function MeterField({ form, supply, lastKnown }: MeterFieldProps) {
 	const usage = lastKnown && /^\d+$/.test(value) ? Number(value) - lastKnown.value : 0;
 	const hint =
 		usage > 0
-			? t('supplies.selfReading.usage', { quantity: `${formatQuantity(usage)} ${unit}` })
+			? t('supplies.selfReading.usage', { quantity: formatMeterValue(supply, usage) })
 			: t('supplies.selfReading.tapToType');
 	const validState = isFocused ? 'focused' : 'idle';
 
@@ -53,7 +50,7 @@ export function MeterField({ form, supply, lastKnown }: MeterFieldProps) {
 			<View>
 				<TextInput
 					ref={ref}
-					aria-label={t('supplies.selfReading.field', { unit })}
+					aria-label={t('supplies.selfReading.field', { unit: UNITS[supply.commodity] })}
 					accessibilityHint={errorMessage ?? t('supplies.selfReading.instructions')}
 					value={value}
 					onChangeText={onChange}

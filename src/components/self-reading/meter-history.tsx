@@ -7,8 +7,7 @@ import { Badge } from '@/src/components/ui/badge';
 import { RowGroup } from '@/src/components/ui/card';
 import { Row } from '@/src/components/ui/row';
 import { Section } from '@/src/components/ui/section';
-import { listMeterHistory } from '@/src/domain/self-reading';
-import { UNITS } from '@/src/domain/sites';
+import { formatMeterValue, listMeterHistory } from '@/src/domain/self-reading';
 import { useFormatters } from '@/src/hooks/use-language';
 
 const BADGE_APPEARANCES = {
@@ -21,7 +20,7 @@ type MeterHistoryProps = { supply: Supply; selfReadings: SelfReading[] };
 
 export function MeterHistory({ supply, selfReadings }: MeterHistoryProps) {
 	const { t } = useTranslation();
-	const { formatDate, formatQuantity } = useFormatters();
+	const { formatDate } = useFormatters();
 	const entries = listMeterHistory(supply, selfReadings);
 
 	if (entries.length === 0) return null;
@@ -32,7 +31,7 @@ export function MeterHistory({ supply, selfReadings }: MeterHistoryProps) {
 				{entries.map(({ value, date, status }, index) => (
 					<Row
 						key={index}
-						title={`${formatQuantity(value)} ${UNITS[supply.commodity]}`}
+						title={formatMeterValue(supply, value)}
 						subtitle={date === null ? undefined : formatDate(date)}
 						trailing={
 							<Badge

@@ -46,7 +46,7 @@ export function MeterRegister({ supply, digits, state = 'idle' }: MeterRegisterP
 							flex: 1,
 							maxWidth: 52,
 							height: 68,
-							borderRadius: 8,
+							borderRadius: 6,
 							alignItems: 'center',
 							justifyContent: 'center',
 						}}
@@ -64,7 +64,7 @@ export function MeterRegister({ supply, digits, state = 'idle' }: MeterRegisterP
 				<Text variant="title" color="muted" maxFontSizeMultiplier={1}>
 					,
 				</Text>
-				<View className="h-[68px] w-7 rounded-lg border border-dashed border-outline" />
+				<View className="h-[68px] w-7 rounded-md border border-dashed border-outline" />
 			</View>
 			<View className="flex-row flex-wrap justify-between gap-x-3 px-1">
 				<Text variant="footnote" color="muted">

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { SelfReading, Supply } from '@/src/api/generated';
 import { Button } from '@/src/components/ui/button';
 import { Card } from '@/src/components/ui/card';
+import { EmptyState } from '@/src/components/ui/empty-state';
 import { Notice } from '@/src/components/ui/notice';
 import {
 	findCurrentSelfReading,
@@ -35,7 +36,7 @@ export function SelfReadingCard({ supply, selfReadings }: SelfReadingCardProps) 
 
 	if (!readingWindow) {
 		return (
-			<Notice
+			<EmptyState
 				icon={Gauge}
 				title={t('supplies.selfReading.notNeeded.title')}
 				message={t('supplies.selfReading.notNeeded.message')}
@@ -50,7 +51,7 @@ export function SelfReadingCard({ supply, selfReadings }: SelfReadingCardProps) 
 
 	if (readingWindow.state !== 'open') {
 		return (
-			<Notice
+			<EmptyState
 				icon={CalendarClock}
 				title={t(`supplies.selfReading.status.${readingWindow.state}`, dates)}
 				message={t('supplies.selfReading.outsideWindow')}

@@ -11,8 +11,7 @@ import { Card } from '@/src/components/ui/card';
 import { ConfirmDialog } from '@/src/components/ui/dialog';
 import { Text } from '@/src/components/ui/text';
 import type { CalendarDate } from '@/src/domain/calendar';
-import type { MeterValue } from '@/src/domain/self-reading';
-import { UNITS } from '@/src/domain/sites';
+import { formatMeterValue, type MeterValue } from '@/src/domain/self-reading';
 import { useFormatters } from '@/src/hooks/use-language';
 import { useSelfReadingForm } from '@/src/hooks/use-self-reading-form';
 import { useToday } from '@/src/hooks/use-today';
@@ -37,7 +36,7 @@ export function SelfReadingForm({
 	onClose,
 }: SelfReadingFormProps) {
 	const { t } = useTranslation();
-	const { formatDay, formatQuantity } = useFormatters();
+	const { formatDay } = useFormatters();
 	const today = useToday();
 	const defaultDigits = String(current?.value ?? '');
 	const { form, isConfirming, confirmValue, cancelConfirmation } = useSelfReadingForm({
@@ -50,7 +49,7 @@ export function SelfReadingForm({
 		},
 	});
 	const digits = useWatch({ control: form.control, name: 'value' });
-	const unit = UNITS[supply.commodity];
+	const value = Number(digits);
 
 	return (
 		<Card className="gap-4 p-4">
@@ -71,14 +70,14 @@ export function SelfReadingForm({
 				isOpen={isConfirming}
 				icon={TriangleAlert}
 				title={t('supplies.selfReading.confirm.title', {
-					value: `${formatQuantity(Number(digits))} ${unit}`,
+					value: formatMeterValue(supply, value),
 				})}
 				message={t('supplies.selfReading.confirm.message', {
-					quantity: `${formatQuantity(Number(digits) - (lastKnown?.value ?? 0))} ${unit}`,
+					quantity: formatMeterValue(supply, value - (lastKnown?.value ?? 0)),
 				})}
 				confirmLabel={t('supplies.selfReading.confirm.send')}
 				cancelLabel={t('supplies.selfReading.confirm.review')}
-				onConfirm={() => confirmValue(Number(digits))}
+				onConfirm={() => confirmValue(value)}
 				onCancel={cancelConfirmation}
 			/>
 			<UnsavedChangesGuard hasChanges={digits !== defaultDigits} />

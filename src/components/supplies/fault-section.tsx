@@ -11,12 +11,16 @@ import { Section } from '@/src/components/ui/section';
 import { Text } from '@/src/components/ui/text';
 import { showToast } from '@/src/store/toast-store';
 
+/** An Italian toll-free number, which is printed in groups of three digits. */
+const TOLL_FREE_PATTERN = /^(80\d)(\d{3})(\d{3}|)$/;
+
 export function FaultSection({ commodity, phone }: { commodity: Commodity; phone: string }) {
 	const { t } = useTranslation();
+	const printedPhone = phone.replace(TOLL_FREE_PATTERN, '$1 $2 $3').trim();
 
 	function callDistributor() {
 		Linking.openURL(`tel:${phone}`).catch(() =>
-			showToast(t('supplies.faults.cannotCall', { phone }), 'error')
+			showToast(t('supplies.faults.cannotCall', { phone: printedPhone }), 'error')
 		);
 	}
 
@@ -37,7 +41,7 @@ export function FaultSection({ commodity, phone }: { commodity: Commodity; phone
 				<Button
 					variant="secondary"
 					icon={Phone}
-					label={t('supplies.faults.call', { phone })}
+					label={t('supplies.faults.call', { phone: printedPhone })}
 					onPress={callDistributor}
 				/>
 			</Card>

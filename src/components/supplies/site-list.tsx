@@ -26,7 +26,7 @@ function SupplyPoint({ supply }: { supply: Supply }) {
 	const { t } = useTranslation();
 
 	return (
-		<View className="flex-row items-center gap-2">
+		<View className="flex-row flex-wrap items-center gap-2">
 			<CommodityIcon commodity={supply.commodity} size={28} />
 			<Text variant="caption" className="shrink">
 				{formatPointCode(supply)}

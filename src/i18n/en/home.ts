@@ -14,8 +14,9 @@ export const home = {
 	payments: {
 		overdue_one: '{{count}} overdue bill · {{amount}}',
 		overdue_other: '{{count}} overdue bills · {{amount}}',
-		toPay_one: '{{count}} bill to pay · {{amount}}',
-		toPay_other: '{{count}} bills to pay · {{amount}}',
+		// "Due" rather than "to pay", because the total includes bills on direct debit.
+		toPay_one: '{{count}} bill due · {{amount}}',
+		toPay_other: '{{count}} bills due · {{amount}}',
 		nothingToPay: 'Nothing to pay',
 	},
 	consumption: {
@@ -33,12 +34,12 @@ export const home = {
 		selfReading: {
 			electricity: 'Send your electricity reading',
 			gas: 'Send your gas reading',
-			deadline: 'By {{date}}',
+			deadline: 'By {{date}}, to avoid an estimated bill',
 		},
 		priceEnd: {
 			electricity: 'Your electricity price ends soon',
 			gas: 'Your gas price ends soon',
-			deadline: 'On {{date}}',
+			deadline: 'Valid until {{date}}',
 		},
 	},
 	unreadMessages_zero: 'No unread messages',

@@ -6,18 +6,18 @@ export const home: typeof en.home = {
 		message: 'Luce e gas compariranno qui appena sarà attiva la tua prima fornitura.',
 	},
 	firstBill: {
-		title: 'Ancora nessuna',
+		title: 'Ancora nessuna bolletta',
 		message: 'La prima bolletta per questo indirizzo comparirà qui appena sarà emessa.',
 	},
 	noRecentBill: {
-		title: 'Nessuna di recente',
+		title: 'Nessuna bolletta recente',
 		message: 'Trovi le eventuali bollette precedenti nella sezione Bollette.',
 	},
 	payments: {
 		overdue_one: '{{count}} bolletta scaduta · {{amount}}',
 		overdue_other: '{{count}} bollette scadute · {{amount}}',
-		toPay_one: '{{count}} bolletta da pagare · {{amount}}',
-		toPay_other: '{{count}} bollette da pagare · {{amount}}',
+		toPay_one: '{{count}} bolletta in scadenza · {{amount}}',
+		toPay_other: '{{count}} bollette in scadenza · {{amount}}',
 		nothingToPay: 'Nulla da pagare',
 	},
 	consumption: {
@@ -35,12 +35,12 @@ export const home: typeof en.home = {
 		selfReading: {
 			electricity: 'Invia l’autolettura della luce',
 			gas: 'Invia l’autolettura del gas',
-			deadline: 'Scadenza {{date}}',
+			deadline: 'Ultimo giorno: {{date}}',
 		},
 		priceEnd: {
 			electricity: 'Prezzo della luce in scadenza',
 			gas: 'Prezzo del gas in scadenza',
-			deadline: '{{date}}',
+			deadline: 'Ultimo giorno: {{date}}',
 		},
 	},
 	unreadMessages_zero: 'Nessun messaggio da leggere',
