@@ -12,12 +12,13 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dev.server.database import create_temporary_database
+from dev.server.processes import run_redis
 from favilla.core.database import Database, connect_database, create_engine
 from favilla.core.redis import create_redis
 from favilla.core.settings import Settings
 from favilla.main import create_app
 from tests.support import factories
-from tests.support.infrastructure import create_temporary_database, run_redis
 
 
 def pytest_configure(config):
@@ -59,6 +60,16 @@ def settings(database_url, redis_url, tmp_path):
         mail_from="Favilla <favilla@example.com>",
         expo_push_url="http://127.0.0.1:1",
     )
+
+
+@pytest.fixture
+def environment(settings):
+    """`settings` as environment variables, for the processes that a test starts."""
+    values = settings.model_dump(exclude_defaults=True) | {
+        "secret_key": factories.SECRET_KEY,
+        "backoffice_api_key": factories.BACKOFFICE_API_KEY,
+    }
+    return {name.upper(): str(value) for name, value in values.items()}
 
 
 @pytest.fixture

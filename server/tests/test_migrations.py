@@ -2,8 +2,8 @@ import psycopg
 from sqlalchemy import NullPool, create_engine
 from sqlmodel import SQLModel
 
+from dev.server.database import create_temporary_database
 from favilla.core.database import build_driver_url
-from tests.support.infrastructure import create_temporary_database
 
 # `alembic check` misses enum values, CHECK constraints and server defaults; the catalog has them.
 SCHEMA_QUERY = """
