@@ -12,7 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from favilla.core.database import AnyRow, Database
 from favilla.messages.models import Message, MessageCategory
-from favilla.notifications.expo import SEND_ERRORS, MAX_PUSH_COUNT, ExpoClient, get_error_code
+from favilla.notifications.expo import MAX_PUSH_COUNT, SEND_ERRORS, ExpoClient, get_error_code
 from favilla.notifications.models import (
     NotificationPref,
     Outbox,
