@@ -86,8 +86,12 @@ export function createFakeApi(overrides: Partial<Fixtures> = {}) {
 		return mock.onAny();
 	}
 
+	function listRequests(route: RegExp) {
+		return mock.history.filter((request) => route.test(request.url));
+	}
+
 	serveFixtures();
-	return { fixtures, mock, serveFixtures, onEveryRequest };
+	return { fixtures, mock, serveFixtures, onEveryRequest, listRequests };
 }
 
 export type FakeApi = ReturnType<typeof createFakeApi>;

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
 import { ServicesContext } from '@/src/services/services-context';
 import { useAccountStore } from '@/src/store/account-store';
@@ -29,6 +30,19 @@ export async function advanceTime(durationMs = 100) {
 	await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Runs `emit`, which reports a device or server event, and then what the event causes. */
+export async function emitEvent(emit: () => unknown) {
+	await act(async () => void emit());
+	await advanceTime();
+}
+
+export async function setAppState(state: 'active' | 'background') {
+	const { calls } = jest.mocked(AppState.addEventListener).mock;
+	await emitEvent(() =>
+		calls.forEach(([type, listener]) => type === 'change' && listener(state))
+	);
+}
+
 /** Discards what a process keeps in memory, and leaves AsyncStorage as it was. */
 async function resetProcessState() {
 	await cleanup();
@@ -39,6 +53,8 @@ async function resetProcessState() {
 	usePreferencesStore.setState(usePreferencesStore.getInitialState());
 	hideToast();
 	onlineManager.setOnline(true);
+	focusManager.setFocused(true);
+	jest.mocked(AppState.addEventListener).mockClear();
 	await AsyncStorage.clear();
 	await AsyncStorage.multiSet(storedEntries);
 }

@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 
 import {
 	billsQuery,
-	messagesQuery,
 	profileQuery,
 	readingsQuery,
 	selfReadingsQuery,
@@ -13,7 +12,6 @@ import {
 export type Resource<Data> = { data: Data | undefined; error: Error | null };
 
 export const useBills = () => useQuery(billsQuery);
-export const useMessages = () => useQuery(messagesQuery);
 export const useProfile = () => useQuery(profileQuery);
 export const useReadings = () => useQuery(readingsQuery);
 export const useSelfReadings = () => useQuery(selfReadingsQuery);

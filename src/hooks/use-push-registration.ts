@@ -1,3 +1,4 @@
+import { isAxiosError } from 'axios';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,8 +30,10 @@ export function usePushRegistration(): void {
 			.register()
 			.then((token) => registerPushToken({ body: { token } }))
 			.then(() => setIsRegistered(true))
-			// The error object would print the request's bearer token.
-			.catch((error: Error) => console.warn(`Push registration failed: ${error.message}`));
+			.catch((error: unknown) => {
+				// A failed request is routine. Any other error points to the build's push settings.
+				if (!isAxiosError(error)) console.warn(error);
+			});
 	}, [isActive, isRegistered, permission, pushService]);
 }
 

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMessage } from '../factories';
 import { type FakeApi, routes } from '../fake-api';
-import { advanceTime, renderApp } from '../render-app';
+import { pressButton } from '../interactions';
+import { renderApp } from '../render-app';
 
 const READ_AT = '2027-01-11T11:00:00Z';
 const READ_ROUTE = /\/messages\/[^/]+\/read$/;
@@ -16,11 +17,6 @@ function serveReadRoutes({ api }: { api: FakeApi }) {
 	}
 	api.mock.onPatch(READ_ROUTE).reply(({ url }) => markRead((id) => url.endsWith(`/${id}/read`)));
 	api.mock.onPost(/\/messages\/read-all$/).reply(() => markRead(() => true));
-}
-
-async function pressButton(name: string | RegExp) {
-	await fireEvent.press(screen.getByRole('button', { name }));
-	await advanceTime();
 }
 
 test('an account with no messages shows the empty state', async () => {
@@ -111,7 +107,19 @@ test('the read state of a deleted message is not sent again', async () => {
 
 	await app.relaunch();
 
-	expect(app.api.mock.history.patch.filter(({ url }) => READ_ROUTE.test(url))).toHaveLength(1);
+	expect(app.api.listRequests(READ_ROUTE)).toHaveLength(1);
+});
+
+test('an open message that the server leaves unread is reported only once', async () => {
+	const app = await renderApp({
+		url: '/messages/notice',
+		messages: [buildMessage({ id: 'notice' })],
+		prepare({ api }) {
+			api.mock.onPatch(READ_ROUTE).replyOnce(204).onPatch(READ_ROUTE).replyOnce(500);
+		},
+	});
+
+	expect(app.api.listRequests(READ_ROUTE)).toHaveLength(1);
 });
 
 test('"Mark all read" clears the unread count', async () => {

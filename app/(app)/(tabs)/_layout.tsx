@@ -26,6 +26,7 @@ function createTabOptions(title: string, TabIcon: LucideIcon) {
 export default function TabsLayout() {
 	const { t } = useTranslation();
 	const unreadCount = useUnreadMessages().length;
+	const badge = unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount;
 
 	return (
 		<Tabs
@@ -51,9 +52,8 @@ export default function TabsLayout() {
 				options={{
 					...createTabOptions(t('common.tabs.messages'), Mail),
 					...(unreadCount > 0 && {
-						tabBarBadge:
-							unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
-						tabBarAccessibilityLabel: t('messages.tabLabel', { count: unreadCount }),
+						tabBarBadge: badge,
+						tabBarAccessibilityLabel: t('messages.tabLabel', { badge }),
 					}),
 				}}
 			/>

@@ -38,8 +38,17 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
 							});
 							if (!isSelected) navigateToTab(route.key);
 						}}
-						className="min-w-[52px] grow items-center gap-0.5 pb-2 pt-2.5 active:opacity-70"
+						className="min-w-[52px] grow flex-col-reverse items-center justify-end gap-0.5 pb-2 pt-2.5 active:opacity-70"
 					>
+						{/* The title precedes the badge in the tree, as it does in the label. */}
+						<Text
+							variant="footnote"
+							color={color}
+							maxFontSizeMultiplier={MAX_FONT_SCALE}
+							style={{ fontSize: 11 }}
+						>
+							{options.title}
+						</Text>
 						<View aria-hidden>
 							{options.tabBarIcon?.({
 								focused: isSelected,
@@ -61,14 +70,6 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
 								</View>
 							)}
 						</View>
-						<Text
-							variant="footnote"
-							color={color}
-							maxFontSizeMultiplier={MAX_FONT_SCALE}
-							style={{ fontSize: 11 }}
-						>
-							{options.title}
-						</Text>
 					</Pressable>
 				);
 			})}

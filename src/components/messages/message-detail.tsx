@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,11 +20,13 @@ export function MessageDetail({ message }: { message: InboxMessage }) {
 	const { t } = useTranslation();
 	const { formatInstant } = useFormatters();
 	const today = useToday();
-	const { id, category, billId, isRead } = message;
+	const { id, category, billId } = message;
 
-	useEffect(() => {
-		if (!isRead) markRead(id);
-	}, [id, isRead]);
+	// Once per message: reacting to `isRead` would loop on a message that the server leaves unread.
+	const markReadIfUnread = useEffectEvent((messageId: string) => {
+		if (!message.isRead) markRead(messageId);
+	});
+	useEffect(() => markReadIfUnread(id), [id]);
 
 	return (
 		<>

@@ -1,6 +1,5 @@
 export const messages = {
-	tabLabel_one: 'Messages, {{count}} unread',
-	tabLabel_other: 'Messages, {{count}} unread',
+	tabLabel: 'Messages, {{badge}} unread',
 	unread: 'Unread',
 	markAllRead: 'Mark all read',
 	allRead: 'All messages marked as read',

@@ -1,8 +1,7 @@
 import type { en } from '../en';
 
 export const messages: typeof en.messages = {
-	tabLabel_one: 'Messaggi, {{count}} non letto',
-	tabLabel_other: 'Messaggi, {{count}} non letti',
+	tabLabel: 'Messaggi, {{badge}} da leggere',
 	unread: 'Non letto',
 	markAllRead: 'Segna come letti',
 	allRead: 'Tutti i messaggi sono segnati come letti',
