@@ -1,0 +1,102 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildBill } from '../factories';
+import { routes } from '../fake-api';
+import type { FakeServices } from '../fake-services';
+import { advanceTime, renderApp } from '../render-app';
+
+const SYNCED_BILL_COUNT = 500;
+
+const syncedBills = Array.from({ length: SYNCED_BILL_COUNT }, () => buildBill({ status: 'paid' }));
+const bills = [
+	...syncedBills,
+	buildBill({ number: 'old-paid', issueDate: '2020-03-06', status: 'paid' }),
+	buildBill({ number: 'old-overdue', issueDate: '2020-01-06', dueDate: '2020-01-26' }),
+];
+
+async function launchOffline(url = '/bills') {
+	const app = await renderApp({ url: '/bills', bills });
+	app.api.onEveryRequest().networkError();
+	await app.relaunch({ url });
+	return app;
+}
+
+async function exportCsv() {
+	await fireEvent.press(screen.getByRole('button', { name: 'Export CSV' }));
+	await advanceTime();
+}
+
+function countExportedBills({ documentStorage }: FakeServices) {
+	const csv = documentStorage.files.get('Favilla_bills_2027-01-11.csv') as string;
+	return csv.split('\r\n').length - 1;
+}
+
+test('bills older than the synced ones are listed, each once', async () => {
+	await renderApp({ url: '/bills', bills });
+
+	await fireEvent.press(screen.getByRole('button', { name: /^Year/ }));
+	await fireEvent.press(screen.getByRole('radio', { name: '2020' }));
+
+	expect(screen.getAllByText(/^No\. /)).toHaveLength(2);
+	expect(screen.getByText('No. old-paid')).toBeOnTheScreen();
+});
+
+test('offline, the list says that older bills need a connection', async () => {
+	await launchOffline();
+
+	expect(screen.getByText('Older bills need a connection.')).toBeOnTheScreen();
+});
+
+test('older bills that failed to load arrive after "Try again"', async () => {
+	const app = await renderApp({ bills });
+	app.api.mock.onGet(routes.bills).reply(({ url = '' }) => {
+		const nextCursor = url.includes('outstanding') ? null : String(SYNCED_BILL_COUNT);
+		return url.includes('cursor=') ? [503] : [200, { items: syncedBills, nextCursor }];
+	});
+	await app.relaunch({ url: '/bills' });
+	expect(screen.getByText('We could not load your older bills.')).toBeOnTheScreen();
+
+	app.api.serveFixtures();
+	await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+	await advanceTime();
+
+	expect(screen.queryByText('We could not load your older bills.')).not.toBeOnTheScreen();
+});
+
+test('the export shares the whole history', async () => {
+	const { services } = await renderApp({ url: '/bills', bills });
+
+	await exportCsv();
+
+	expect(countExportedBills(services)).toBe(502);
+	expect(services.documentStorage.shareFile).toHaveBeenCalledWith({
+		name: 'Favilla_bills_2027-01-11.csv',
+		mimeType: 'text/csv',
+	});
+});
+
+test('offline, the export refuses an incomplete history', async () => {
+	const { services } = await launchOffline();
+
+	await exportCsv();
+
+	expect(screen.getByText(/the file would be incomplete/)).toBeOnTheScreen();
+	expect(services.documentStorage.shareFile).not.toHaveBeenCalled();
+});
+
+test('offline, overdue bills of any age can be exported', async () => {
+	const { services } = await launchOffline('/bills?status=overdue');
+
+	await exportCsv();
+
+	expect(countExportedBills(services)).toBe(1);
+});
+
+test('6,000 bills mount a bounded number of rows', async () => {
+	const manyBills = Array.from({ length: 6000 }, () => buildBill({ status: 'paid' }));
+
+	await renderApp({ url: '/bills', bills: manyBills });
+
+	expect(screen.getByText('€788,400.00')).toBeOnTheScreen();
+	expect(screen.getAllByText(/^No\. /).length).toBeLessThan(40);
+});
