@@ -39,8 +39,8 @@ function sumNumbers(numbers) {
 	return numbers.reduce((total, number) => total + number, 0);
 }
 
-test('the average lies between the smallest and the largest reading', () => {
-	fc.assert(
+test('the average lies between the smallest and the largest reading', async () => {
+	await fc.assert(
 		fc.property(fc.array(quantity, { minLength: 1, maxLength: 12 }), (quantities) => {
 			const { value } = calculateAverage(
 				buildSeries('2026-01-01', quantities),
@@ -53,8 +53,8 @@ test('the average lies between the smallest and the largest reading', () => {
 	);
 });
 
-test('missing months never change the average', () => {
-	fc.assert(
+test('missing months never change the average', async () => {
+	await fc.assert(
 		fc.property(fc.array(fc.option(quantity, { freq: 2 }), { maxLength: 12 }), (fixtures) => {
 			const withoutGaps = fixtures.filter((fixture) => fixture !== null);
 
@@ -65,8 +65,8 @@ test('missing months never change the average', () => {
 	);
 });
 
-test('every change that ends in exactly half a tenth rounds away from zero', () => {
-	fc.assert(
+test('every change that ends in exactly half a tenth rounds away from zero', async () => {
+	await fc.assert(
 		fc.property(fc.integer({ min: 1, max: 60_000 }), fc.nat(998), (scale, tenths) => {
 			const base = 2000 * scale;
 			const difference = (2 * tenths + 1) * scale;
@@ -79,8 +79,8 @@ test('every change that ends in exactly half a tenth rounds away from zero', () 
 	);
 });
 
-test('savings are exact to the thousandth', () => {
-	fc.assert(
+test('savings are exact to the thousandth', async () => {
+	await fc.assert(
 		fc.property(thousandths, thousandths, (lastYear, thisYear) => {
 			const series = buildSeries('2025-12-01', [
 				lastYear / 1000,
@@ -93,8 +93,8 @@ test('savings are exact to the thousandth', () => {
 	);
 });
 
-test('a partial month never gets feedback', () => {
-	fc.assert(
+test('a partial month never gets feedback', async () => {
+	await fc.assert(
 		fc.property(quantity, fc.nat(29), (partialQuantity, dayOffset) => {
 			const series = buildSeries('2025-12-01', [
 				...Array(12).fill(100),
@@ -106,10 +106,10 @@ test('a partial month never gets feedback', () => {
 	);
 });
 
-test('paging back shows every reading exactly once', () => {
+test('paging back shows every reading exactly once', async () => {
 	const history = fc.array(fc.option(quantity, { freq: 2 }), { maxLength: 60, size: 'max' });
 
-	fc.assert(
+	await fc.assert(
 		fc.property(history, fc.constantFrom(...RANGE_LENGTHS), (fixtures, rangeLength) => {
 			const series = buildSeries('2021-03-01', [100, ...fixtures]);
 			const readMonths = series.map((entry) => entry.month);
@@ -126,8 +126,8 @@ test('paging back shows every reading exactly once', () => {
 	);
 });
 
-test('the months of the cost series sum to the bills to the cent', () => {
-	fc.assert(
+test('the months of the cost series sum to the bills to the cent', async () => {
+	await fc.assert(
 		fc.property(fc.array(bill), (bills) => {
 			const series = buildCostSeries(bills, 'supply-1', null);
 
@@ -138,10 +138,10 @@ test('the months of the cost series sum to the bills to the cent', () => {
 	);
 });
 
-test('each allocated part is an integer within 1 of its exact share', () => {
+test('each allocated part is an integer within 1 of its exact share', async () => {
 	const weightLists = fc.array(fc.integer({ min: 1, max: 31 }), { minLength: 1 });
 
-	fc.assert(
+	await fc.assert(
 		fc.property(fc.integer(), weightLists, (total, weights) => {
 			allocateProportionally(total, weights).forEach((part, index) => {
 				expect(Number.isInteger(part)).toBe(true);
