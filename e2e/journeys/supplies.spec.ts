@@ -27,7 +27,8 @@ test('a meter reading is refused, confirmed, corrected and listed once for the b
 	await launchSignedIn(page, customer);
 	await page.getByRole('button', { name: 'Send your gas reading' }).click();
 
-	await sendDigits('3999');
+	await page.getByLabel('Meter reading in Sm3').tap();
+	await page.keyboard.type('3999\n');
 	await expect(page.getByText('lower than the last reading, 4000 Sm3')).toBeVisible();
 
 	await sendDigits('41420');

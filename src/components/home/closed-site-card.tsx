@@ -28,7 +28,7 @@ export function ClosedSiteCard({ site }: { site: Site }) {
 					subtitle={
 						endDate === null
 							? t('common.supplyStatus.closed')
-							: t('home.closedSite.closedOn', { date: formatDate(endDate) })
+							: t('consumption.closedOn', { date: formatDate(endDate) })
 					}
 					onPress={() => router.navigate(`/consumption?supplyId=${id}`)}
 				/>

@@ -19,6 +19,7 @@ import {
 import { compareWithPreviousMonth } from '@/src/domain/consumption-statistics';
 import { UNITS } from '@/src/domain/sites';
 import { useFormatters } from '@/src/hooks/use-language';
+import { useSeriesWording } from '@/src/hooks/use-series-wording';
 import { useToday } from '@/src/hooks/use-today';
 import { useColors } from '@/src/theme/theme-context';
 import { capitalize } from '@/src/utils/formatters';
@@ -61,24 +62,21 @@ type MonthFiguresProps = { series: Series; entry: MonthlyValue; unit: Unit };
 function MonthFigures({ series, entry, unit }: MonthFiguresProps) {
 	const { t } = useTranslation();
 	const { formatDate, formatQuantity } = useFormatters();
+	const { markEstimate } = useSeriesWording(unit);
 	const today = useToday();
 	const change = compareWithPreviousMonth(series, entry.month);
 	const quantity = formatQuantity(entry.value);
 	const isWithinYear = entry.month > addMonths(today, -12);
-	const monthLabels = [
-		capitalize(formatDate(entry.month, isWithinYear ? 'month' : 'monthShortYear')),
-		entry.isPartial && t('home.consumption.partial'),
-		entry.isEstimated && t('common.estimated'),
-	];
-	const changeLabels = [
-		t('home.consumption.versus', { month: formatDate(change.baseMonth, 'monthShort') }),
-		change.isEstimated && !entry.isEstimated && t('common.estimated'),
-	];
+	const month = capitalize(formatDate(entry.month, isWithinYear ? 'month' : 'monthShortYear'));
+	const monthLabel = entry.isPartial ? `${month} · ${t('consumption.chart.partial')}` : month;
+	const baseLabel = t('consumption.versus', {
+		month: formatDate(change.baseMonth, 'monthShort'),
+	});
 
 	return (
 		<View>
 			<Text variant="caption" color="muted">
-				{monthLabels.filter(Boolean).join(' · ')}
+				{markEstimate(monthLabel, entry.isEstimated)}
 			</Text>
 			<View className="flex-row flex-wrap items-baseline gap-x-1">
 				<Text
@@ -94,7 +92,7 @@ function MonthFigures({ series, entry, unit }: MonthFiguresProps) {
 			<View className="flex-row flex-wrap items-center gap-x-1">
 				<PercentChange percent={change.percentChange} />
 				<Text variant="caption" color="muted">
-					{changeLabels.filter(Boolean).join(' · ')}
+					{markEstimate(baseLabel, change.isEstimated && !entry.isEstimated)}
 				</Text>
 			</View>
 		</View>

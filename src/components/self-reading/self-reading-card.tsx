@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import type { SelfReading, Supply } from '@/src/api/generated';
 import { Button } from '@/src/components/ui/button';
 import { Card } from '@/src/components/ui/card';
-import { EmptyState } from '@/src/components/ui/empty-state';
 import { Notice } from '@/src/components/ui/notice';
 import {
 	findCurrentSelfReading,
@@ -36,7 +35,7 @@ export function SelfReadingCard({ supply, selfReadings }: SelfReadingCardProps) 
 
 	if (!readingWindow) {
 		return (
-			<EmptyState
+			<Notice
 				icon={Gauge}
 				title={t('supplies.selfReading.notNeeded.title')}
 				message={t('supplies.selfReading.notNeeded.message')}
@@ -51,7 +50,7 @@ export function SelfReadingCard({ supply, selfReadings }: SelfReadingCardProps) 
 
 	if (readingWindow.state !== 'open') {
 		return (
-			<EmptyState
+			<Notice
 				icon={CalendarClock}
 				title={t(`supplies.selfReading.status.${readingWindow.state}`, dates)}
 				message={t('supplies.selfReading.outsideWindow')}

@@ -20,15 +20,12 @@ export const home = {
 		nothingToPay: 'Nothing to pay',
 	},
 	consumption: {
-		versus: 'vs {{month}}',
-		partial: 'partial',
 		noReadings: 'No readings yet',
 		noReadingsHint: 'Your first month will appear here.',
 	},
 	closedSite: {
 		title: 'No active supply here',
 		message: 'Past bills and consumption stay available.',
-		closedOn: 'Closed on {{date}}',
 	},
 	prompts: {
 		selfReading: {

@@ -21,15 +21,12 @@ export const home: typeof en.home = {
 		nothingToPay: 'Nulla da pagare',
 	},
 	consumption: {
-		versus: 'su {{month}}',
-		partial: 'parziale',
 		noReadings: 'Nessuna lettura',
 		noReadingsHint: 'Il primo mese comparirà qui.',
 	},
 	closedSite: {
 		title: 'Nessuna fornitura attiva qui',
 		message: 'Bollette e consumi passati restano disponibili.',
-		closedOn: 'Cessata in data {{date}}',
 	},
 	prompts: {
 		selfReading: {
