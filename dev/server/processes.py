@@ -39,7 +39,9 @@ def run_process(
     command: list[str], environment: Environment, port: int | None = None, stdout: int | None = None
 ) -> Iterator[Process]:
     """Run `command` until the context exits. With `port`, wait until it accepts connections."""
-    process = subprocess.Popen(command, cwd=SERVER_DIRECTORY, env={**os.environ, **environment}, stdout=stdout)
+    process = subprocess.Popen(
+        command, cwd=SERVER_DIRECTORY, env={**os.environ, **environment}, stdout=stdout
+    )
     try:
         if port is not None:
             wait_until(lambda: process.poll() is not None or is_port_open(port))

@@ -34,18 +34,9 @@ MESSAGE_COUNT = 250
 
 
 @pytest.fixture
-def environment(settings, gateway, smtp_port, redis):
-    return {
-        "DATABASE_URL": settings.database_url,
-        "REDIS_URL": settings.redis_url,
-        "SECRET_KEY": factories.SECRET_KEY,
-        "BACKOFFICE_API_KEY": factories.BACKOFFICE_API_KEY,
-        "PDF_DIRECTORY": str(settings.pdf_directory),
-        "PUBLIC_URL": settings.public_url,
-        "SMTP_URL": settings.smtp_url,
-        "MAIL_FROM": settings.mail_from,
-        "EXPO_PUSH_URL": settings.expo_push_url,
-    }
+def environment(gateway, smtp_port, redis, environment):
+    """The shared fixture, evaluated after the stand-ins have put their addresses in `settings`."""
+    return environment
 
 
 @pytest.fixture
