@@ -12,7 +12,7 @@ from favilla.backoffice.backends import Backends
 from favilla.backoffice.errors import NotFoundError
 from favilla.backoffice.pdf_storage import build_stored_name, remove_unused_pdfs, store_pdf
 from favilla.backoffice.rows import ALL_CUSTOMERS
-from favilla.backoffice.sql import lock_table
+from favilla.backoffice.sql import acquire_publishing_lock
 from favilla.bills.models import Bill
 from favilla.messages.models import Message
 from favilla.notifications.events import Resource, publish_invalidation
@@ -62,7 +62,7 @@ async def set_bill_pdf(backends: Backends, bill_id: UUID, content: bytes | None)
 async def delete_reading(backends: Backends, reading_id: UUID) -> None:
     """Delete a reading with the messages that announced it."""
     async with backends.database.open_session() as session:
-        await lock_table(session, "reading")
+        await acquire_publishing_lock(session)
         reading = await session.get(Reading, reading_id)
         if reading is None:
             raise NotFoundError(f"reading {reading_id} does not exist")
@@ -81,7 +81,7 @@ async def delete_message(backends: Backends, reference: str, customer_code: str)
         account_id = select(Account.id).filter_by(customer_code=customer_code).scalar_subquery()
         statement = statement.filter_by(account_id=account_id)
     async with backends.database.open_session() as session:
-        await lock_table(session, "message")
+        await acquire_publishing_lock(session)
         account_ids = (await session.exec(statement)).scalars().all()
         if not account_ids:
             raise NotFoundError(f'customer "{customer_code}" has no message "{reference}"')
@@ -109,7 +109,7 @@ async def _find_id_in_supply(
 
 
 async def _lock_bill(session: AsyncSession, bill_id: UUID) -> Bill:
-    await lock_table(session, "bill")
+    await acquire_publishing_lock(session)
     bill = await session.get(Bill, bill_id)
     if bill is None:
         raise NotFoundError(f"bill {bill_id} does not exist")

@@ -14,7 +14,7 @@ from favilla.backoffice.limits import MAX_REPORTED_ERRORS
 from favilla.backoffice.pdf_storage import remove_unused_pdfs, store_pdf
 from favilla.backoffice.row_checks import find_failed_checks, resolve_repeated_keys
 from favilla.backoffice.rows import Row
-from favilla.backoffice.sql import lock_table, open_copy, run_sql, stream_chunks
+from favilla.backoffice.sql import acquire_publishing_lock, open_copy, run_sql, stream_chunks
 from favilla.core.schemas import Schema
 from favilla.notifications.events import Resource, publish_invalidation
 
@@ -46,7 +46,7 @@ async def publish_rows(
     """
     async with backends.database.open_session() as session:
         errors = await _stage_rows(session, rows)
-        await lock_table(session, kind.table_name)
+        await acquire_publishing_lock(session)
         await _merge_rows(session, kind)
         errors += await find_failed_checks(session, kind)
         errors += await resolve_repeated_keys(session, kind)

@@ -6,6 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from favilla.auth.models import Login
 from favilla.backoffice.backends import Backends
 from favilla.backoffice.errors import NotFoundError
+from favilla.backoffice.sql import acquire_publishing_lock
 from favilla.messages.models import Message
 from favilla.notifications.events import publish_revocation
 from favilla.notifications.models import Outbox
@@ -34,6 +35,7 @@ async def enable_registration(backends: Backends, customer_code: str) -> None:
 async def complete_deletion(backends: Backends, customer_code: str) -> None:
     """Remove everything but the supplier's own records, which the law makes it keep."""
     async with backends.database.open_session() as session:
+        await acquire_publishing_lock(session)
         account = await _lock_account(session, customer_code)
         if account.deletion_requested_at is None:
             raise NotFoundError(f'customer "{customer_code}" has no pending deletion request')

@@ -1,7 +1,7 @@
 """Bill PDFs on disk, at `<supply id>/<SHA-256>.pdf` inside PDF_DIRECTORY.
 
 A name that follows from the content is never overwritten with other bytes, and is visible only
-once a committed bill refers to it. Files are added and removed under the lock on `bill`.
+once a committed bill refers to it. Files are added and removed under the publishing lock.
 """
 
 import hashlib
@@ -12,7 +12,7 @@ from typing import BinaryIO
 
 from favilla.backoffice.backends import Backends
 from favilla.backoffice.limits import MAX_PDF_BYTES
-from favilla.backoffice.sql import lock_table, run_sql
+from favilla.backoffice.sql import acquire_publishing_lock, run_sql
 
 PDF_SIGNATURE = b"%PDF-"
 
@@ -49,7 +49,7 @@ async def remove_unused_pdfs(backends: Backends, pdf_paths: Collection[str]) -> 
     if not pdf_paths:
         return
     async with backends.database.open_session() as session:
-        await lock_table(session, "bill")
+        await acquire_publishing_lock(session)
         result = await run_sql(
             session,
             "SELECT pdf_path FROM bill WHERE supply_id = ANY(CAST(:supply_ids AS uuid[]))",

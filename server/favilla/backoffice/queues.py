@@ -8,7 +8,7 @@ from sqlmodel import col, delete, update
 
 from favilla.backoffice.backends import Backends
 from favilla.backoffice.errors import NotFoundError
-from favilla.backoffice.sql import lock_table
+from favilla.backoffice.sql import acquire_publishing_lock
 from favilla.core.clock import get_now
 from favilla.core.pagination import Page, PagedQuery
 from favilla.core.schemas import Schema
@@ -76,7 +76,7 @@ DELETION_REQUESTS = PagedQuery(
 async def acknowledge_profile_edit(backends: Backends, edit_id: UUID) -> None:
     """Move an edit into the supplier's record, which the next import can then overwrite."""
     async with backends.database.open_session() as session:
-        await lock_table(session, "account")
+        await acquire_publishing_lock(session)
         edit = await session.scalar(
             delete(ProfileEdit).filter_by(id=edit_id).returning(ProfileEdit)
         )

@@ -40,10 +40,10 @@ async def open_copy(session: AsyncSession, target: str) -> AsyncIterator[psycopg
         yield copy
 
 
-async def lock_table(session: AsyncSession, table_name: str) -> None:
-    """Wait for the other back-office transactions that write `table_name`.
+async def acquire_publishing_lock(session: AsyncSession) -> None:
+    """Wait for any other transaction that writes published data.
 
-    Taking turns rules out deadlocks and duplicates. The lock is advisory, so it never delays a
-    customer, and it ends with the transaction.
+    Serializing them rules out deadlocks and duplicates, also between kinds, whose foreign keys
+    lock each other's rows. No customer request takes this lock. It ends with the transaction.
     """
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext(table_name))))
+    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext("favilla publishing"))))

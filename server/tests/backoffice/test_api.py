@@ -55,7 +55,7 @@ async def test_unknown_record_is_a_404(backoffice, method, path):
 @pytest.mark.parametrize(
     ("due_date", "message"),
     [
-        ("2027-01-05", "is before issue_date"),
+        ("2027-01-05", "is before issueDate"),
         ("2999-01-01", "is not between the years 1900 and 2199"),
     ],
 )

@@ -4,7 +4,7 @@ import pytest
 
 from tests.backoffice.rows import BILL_HEADER, BILL_LINE, CUSTOMER_CODE, PDF, PDR, POD
 from tests.support import factories
-from tests.support.infrastructure import find_free_port
+from tests.support.infrastructure import create_temporary_database, find_free_port
 
 pytestmark = [pytest.mark.commits, pytest.mark.usefixtures("supply")]
 
@@ -57,12 +57,12 @@ async def test_errors_of_cells_and_of_references_are_listed_by_line(import_csv):
 
     assert result.exit_code == 1
     assert result.stderr.splitlines() == [
+        "Nothing was written. Errors:",
         f'bills.csv line 2: point_code "{PDR}" is not a published supply of this customer',
         (
             'bills.csv line 3: due_date "2027-02-31" is not a valid date '
             "(2026-12-31, or day first as 31/12/2026)"
         ),
-        "Nothing was written.",
     ]
 
 
@@ -216,6 +216,16 @@ async def test_unreachable_database_is_one_line(run_cli):
 
     (line,) = result.stderr.splitlines()
     assert line.startswith("The database at DATABASE_URL is not available")
+
+
+async def test_migrate_prepares_the_database_that_other_commands_asked_for(run_cli):
+    with create_temporary_database(migrated=False) as url:
+        before = await run_cli("profile-edits", "list", DATABASE_URL=url)
+        await run_cli("migrate", DATABASE_URL=url)
+        after = await run_cli("profile-edits", "list", DATABASE_URL=url)
+
+    assert "run `favilla migrate`" in before.stderr
+    assert after.exit_code == 0
 
 
 async def test_import_succeeds_while_redis_is_down(run_cli, tmp_path):

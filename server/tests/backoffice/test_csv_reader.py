@@ -152,7 +152,11 @@ def test_row_that_does_not_fit_the_header_is_refused(read, line, cell_count):
     ("content", "message"),
     [
         pytest.param("", "has no header", id="empty"),
-        pytest.param("customer_code,month\n1,2026-12", "point_code", id="missing column"),
+        pytest.param(
+            "customer_code,month\n1,2026-12",
+            "with point_code, quantity, source in",
+            id="missing column",
+        ),
         pytest.param(f"{HEADER},month\n", "has the column month more than once", id="repeated"),
         pytest.param(f'{HEADER}\n"{LINE}\n{LINE}', "line 2 has unbalanced quotes", id="open quote"),
         pytest.param(f"{HEADER}\n{'x' * 70_000}", "line 2 reaches the limit", id="long line"),

@@ -8,7 +8,7 @@ from pathlib import Path
 import pytest
 from sqlalchemy import text
 
-from favilla.backoffice.sql import lock_table
+from favilla.backoffice.sql import acquire_publishing_lock
 from tests.backoffice.rows import BILL_HEADER, BILL_LINE, PDF
 
 pytestmark = pytest.mark.commits
@@ -69,7 +69,7 @@ async def test_killed_import_can_be_run_again(start_import, query):
 async def test_two_imports_in_opposite_order_neither_deadlock_nor_duplicate(
     start_import, session, query
 ):
-    await lock_table(session, "bill")
+    await acquire_publishing_lock(session)
     processes = [
         await start_import(range(BILL_COUNT)),
         await start_import(range(BILL_COUNT - 1, -1, -1)),

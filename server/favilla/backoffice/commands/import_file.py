@@ -1,16 +1,17 @@
+from collections.abc import Iterator
 from enum import StrEnum
 from pathlib import Path
 from typing import Annotated
 
 import typer
-from rich import progress
 from rich.console import Console
+from rich.progress import Progress
 
 from favilla.backoffice.commands.runtime import exit_with_error, print_line, run_operation
 from favilla.backoffice.csv_import.reader import RowReader, format_row_error
 from favilla.backoffice.csv_import.table import UnreadableFileError, detect_encoding
 from favilla.backoffice.csv_import.values import DecimalSeparator
-from favilla.backoffice.errors import RejectedRowsError
+from favilla.backoffice.errors import RejectedRowsError, RowError
 from favilla.backoffice.importer import Summary, publish_rows
 from favilla.backoffice.kinds.base import Kind
 from favilla.backoffice.kinds.bills import select_bill_kind
@@ -68,11 +69,10 @@ def import_file(
     except UnreadableFileError as error:
         exit_with_error(f"{file.name} {error}. Nothing was written.")
     except RejectedRowsError as rejection:
-        for row_error in rejection.errors:
-            print_line(f"{file.name} {format_row_error(row_error)}", is_error=True)
-        if len(rejection.errors) == MAX_REPORTED_ERRORS:
-            print_line(f"Only the first {MAX_REPORTED_ERRORS} errors are listed.", is_error=True)
-        exit_with_error("Nothing was written.")
+        is_truncated = len(rejection.errors) == MAX_REPORTED_ERRORS
+        heading = f"The first {MAX_REPORTED_ERRORS} errors" if is_truncated else "Errors"
+        lines = [f"{file.name} {format_row_error(error)}" for error in rejection.errors]
+        exit_with_error(f"Nothing was written. {heading}:", *lines)
     print_line(f"{file.name}: {_describe_summary(summary)}.")
     if dry_run:
         print_line("Dry run: nothing was written.")
@@ -86,21 +86,24 @@ def _publish_file(
     dry_run: bool,
 ) -> Summary:
     console = Console(stderr=True)
-    with progress.open(
-        path,
-        "rt",
-        encoding=detect_encoding(path),
-        newline="",
-        description="Importing",
-        console=console,
-        transient=True,
-        disable=not console.is_terminal,
-    ) as file:
-        rows = RowReader(file, path.parent, row_schema, decimal_separator)
-        if rows.ignored_columns:
-            ignored = ", ".join(rows.ignored_columns)
+    encoding = detect_encoding(path)
+    with (
+        Progress(console=console, transient=True, disable=not console.is_terminal) as progress,
+        progress.open(path, "rt", encoding=encoding, newline="", description="Reading") as file,
+    ):
+        reader = RowReader(file, path.parent, row_schema, decimal_separator)
+        if reader.ignored_columns:
+            ignored = ", ".join(reader.ignored_columns)
             print_line(f"{path.name}: ignoring unknown columns: {ignored}", is_error=True)
+        rows = _show_publishing_after(reader, progress)
         return run_operation(lambda backends: publish_rows(backends, kind, rows, dry_run=dry_run))
+
+
+def _show_publishing_after(
+    reader: RowReader, progress: Progress
+) -> Iterator[tuple[int, Row] | RowError]:
+    yield from reader
+    progress.add_task("Publishing", total=None)
 
 
 def _describe_summary(summary: Summary) -> str:

@@ -6,7 +6,9 @@ from contextlib import contextmanager
 from typing import Annotated, NoReturn, TypeVar
 
 import typer
+from psycopg.errors import UndefinedTable
 from pydantic import ValidationError
+from sqlalchemy.exc import ProgrammingError
 
 from favilla.backoffice.backends import Backends, connect_backends
 from favilla.backoffice.errors import NotFoundError, escape_unprintable
@@ -24,8 +26,9 @@ def print_line(text: str, *, is_error: bool = False) -> None:
     typer.echo(escape_unprintable(text), err=is_error)
 
 
-def exit_with_error(message: str) -> NoReturn:
-    print_line(message, is_error=True)
+def exit_with_error(*lines: str) -> NoReturn:
+    for line in lines:
+        print_line(line, is_error=True)
     raise typer.Exit(1)
 
 
@@ -40,6 +43,10 @@ def report_failures() -> Iterator[None]:
     except OUTAGE_ERRORS as error:
         cause = str(error.__cause__ or error).partition("\n")[0]
         exit_with_error(f"The database at DATABASE_URL is not available: {cause}")
+    except ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable):
+            raise
+        exit_with_error("The database at DATABASE_URL lacks a table; run `favilla migrate`.")
     except (NotFoundError, OSError) as error:
         exit_with_error(f"Error: {error}")
 

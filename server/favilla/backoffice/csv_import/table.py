@@ -6,7 +6,7 @@ from collections.abc import Collection, Iterator
 from contextlib import suppress
 from dataclasses import dataclass
 from functools import partial
-from itertools import filterfalse
+from itertools import filterfalse, islice
 from pathlib import Path
 from typing import TextIO
 
@@ -48,17 +48,18 @@ def detect_encoding(path: Path) -> str:
     return match.encoding
 
 
-def read_table(file: TextIO, key_columns: Collection[str]) -> Table:
-    """Skip any title lines: the header is the first line that names all `key_columns`."""
+def read_table(file: TextIO, mandatory_columns: Collection[str]) -> Table:
+    """Skip any title lines: the header is the first line that names all `mandatory_columns`."""
     lines = read_lines(file)
-    for line_number, line in zip(range(1, MAX_HEADER_LINE + 1), lines, strict=False):
+    fewest_missing = list(mandatory_columns)
+    for line_number, line in enumerate(islice(lines, MAX_HEADER_LINE), 1):
         delimiter, column_names = split_header(line)
-        missing_columns = [name for name in key_columns if name not in column_names]
+        missing_columns = [name for name in mandatory_columns if name not in column_names]
         if not missing_columns:
             return Table(delimiter, column_names, read_records(lines, delimiter, line_number))
+        fewest_missing = min(fewest_missing, missing_columns, key=len)
     raise UnreadableFileError(
-        f"has no header with the columns {', '.join(key_columns)} "
-        f"in its first {MAX_HEADER_LINE} lines"
+        f"has no header with {', '.join(fewest_missing)} in its first {MAX_HEADER_LINE} lines"
     )
 
 

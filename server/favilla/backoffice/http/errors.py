@@ -1,5 +1,6 @@
 """A 422 of the back office is read by programmers, so it explains each error in words."""
 
+import re
 from collections.abc import Mapping
 from typing import Any
 
@@ -51,9 +52,9 @@ def add_backoffice_error_handlers(app: FastAPI) -> None:
             [
                 Rejection(
                     row=error.row_number,
-                    field=error.field and to_camel(error.field),
+                    field=error.field and _convert_names(error.field),
                     value=_quote_value(error.value),
-                    message=error.message,
+                    message=_convert_names(error.message),
                 )
                 for error in rejection.errors
             ]
@@ -75,6 +76,11 @@ def _convert_validation_error(entry: Mapping[str, Any]) -> Rejection:
         value=_quote_value(entry["input"]),
         message=describe_validation_error(entry),
     )
+
+
+def _convert_names(text: str) -> str:
+    """Spell the snake_case names in `text` as JSON does."""
+    return re.sub(r"\w+_\w+", lambda name: to_camel(name[0]), text)
 
 
 def _quote_value(value: object) -> str | None:

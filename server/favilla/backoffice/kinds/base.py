@@ -33,7 +33,6 @@ class Kind:
     fragments read that table.
     """
 
-    table_name: str
     resource: Resource
     merge_query: str
     key_field: str

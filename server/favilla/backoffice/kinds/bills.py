@@ -80,7 +80,7 @@ PAYMENT_CHECKS = [
 
 PAYMENT_REVERSAL_CHECK = Check(
     "status",
-    "would undo a recorded payment; if that is intended, allow payment reversal",
+    "would undo a recorded payment; if that is intended, use allow_payment_reversal",
     """(merged).status <> 'paid'
         AND ((stored).status = 'paid' OR (merged).paid_cents < (stored).paid_cents)""",
 )
@@ -109,7 +109,6 @@ async def announce_new_bills(session: AsyncSession) -> int:
 
 
 _BILLS = Kind(
-    table_name="bill",
     resource=Resource.BILLS,
     merge_query=MERGE_QUERY,
     key_field="number",

@@ -6,7 +6,6 @@ from favilla.notifications.events import Resource
 from favilla.profiles.models import Account, Profile
 
 CUSTOMERS = Kind(
-    table_name="account",
     resource=Resource.PROFILE,
     merge_query=f"""
         SELECT row_number, account.id AS account_id, padded.customer_code AS padded_code,

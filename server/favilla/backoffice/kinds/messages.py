@@ -38,7 +38,6 @@ async def push_new_messages(session: AsyncSession) -> int:
 
 
 MESSAGES = Kind(
-    table_name="message",
     resource=Resource.MESSAGES,
     merge_query=MERGE_QUERY,
     key_field="reference",

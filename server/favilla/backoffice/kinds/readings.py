@@ -59,7 +59,6 @@ async def announce_recent_readings(session: AsyncSession) -> int:
 
 
 READINGS = Kind(
-    table_name="reading",
     resource=Resource.READINGS,
     merge_query=MERGE_QUERY,
     change_condition="""merged IS DISTINCT FROM stored

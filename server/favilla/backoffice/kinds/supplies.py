@@ -13,7 +13,6 @@ from favilla.notifications.events import Resource
 from favilla.supplies.models import Supply
 
 SUPPLIES = Kind(
-    table_name="supply",
     resource=Resource.SUPPLIES,
     merge_query=f"""
         SELECT row_number, account.id AS account_id,
