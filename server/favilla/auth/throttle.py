@@ -1,9 +1,9 @@
 """Limits on attempts to guess a password or the identifiers on a bill.
 
 `AUTH_RATE_LIMIT` applies to one identifier from one client address. Wider limits apply to an
-address over all identifiers, and to an identifier over all addresses. A refused attempt is not
-counted, so one address cannot exhaust the last limit; and it does not apply to an address from
-which the customer has signed in or reset the password, so many addresses cannot lock them out.
+address over all identifiers, and to an identifier over all addresses. That last limit counts
+only attempts that pass the others, so one address cannot exhaust it. It also exempts an address
+from which the customer has signed in or reset the password, so many cannot lock the customer out.
 """
 
 import hashlib
@@ -54,8 +54,8 @@ class Throttle:
     async def count_attempt(self, action: Action, identifier: str) -> None:
         """Count one attempt, or raise a 429 `ApiError` that says when to retry."""
         digest = _hash_identifier(identifier)
-        await self._hit(self._limit, action, digest, self._address)
         await self._hit(self._scale_limit(ADDRESS_LIMIT_FACTOR), action, self._address)
+        await self._hit(self._limit, action, digest, self._address)
         if not await self._redis.exists(self._get_trust_key(digest)):
             await self._hit(self._scale_limit(IDENTIFIER_LIMIT_FACTOR), action, digest)
 

@@ -88,6 +88,7 @@ OUTAGE_ERRORS = (
     exc.OperationalError,
     exc.InterfaceError,
     exc.TimeoutError,
+    TimeoutError,
     # COPY bypasses SQLAlchemy, so its errors are the driver's own.
     psycopg.OperationalError,
     RedisError,

@@ -33,7 +33,7 @@ async def stream_events(websocket: WebSocket, database: DatabaseDep, settings: S
             await _serve_client(websocket, database, settings)
         except (ApiError, ValidationError):
             await websocket.close(WS_4401_UNAUTHORIZED)
-        except (TimeoutError, *OUTAGE_ERRORS):
+        except OUTAGE_ERRORS:
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
         else:
             await websocket.close(status.WS_1012_SERVICE_RESTART)

@@ -39,6 +39,26 @@ async def test_wrong_password_and_unknown_address_get_the_same_error(log_in, log
     assert response.json() == {"code": "invalid_credentials", "fields": None}
 
 
+async def test_login_that_waits_too_long_for_the_hasher_is_a_503(log_in, login, monkeypatch):
+    monkeypatch.setattr("favilla.auth.passwords.HASH_TIMEOUT_SECONDS", 0)
+
+    assert (await log_in(email="nobody@example.com")).status_code == 503
+
+
+@pytest.mark.commits
+async def test_password_that_changes_during_the_check_does_not_sign_in(
+    log_in, login, session, monkeypatch
+):
+    async def change_password_then_accept(*_):
+        login.password_hash = "changed"
+        await session.commit()
+        return True
+
+    monkeypatch.setattr("favilla.auth.service.verify_password", change_password_then_accept)
+
+    assert (await log_in()).status_code == 401
+
+
 async def test_token_signed_with_another_key_is_refused(anonymous_client, auth_session):
     token = encode_session_token(SecretStr("another-key-" * 3), auth_session.id)
 

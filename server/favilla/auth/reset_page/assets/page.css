@@ -69,15 +69,8 @@ header {
 	font-weight: 700;
 }
 
-header svg {
-	width: 3rem;
-	padding: 0.625rem;
+header img {
 	border-radius: 0.875rem;
-	background: linear-gradient(135deg, #2a160d, #7a2f10, #b04a18);
-	fill: none;
-	stroke: #ffd9a0;
-	stroke-width: 2;
-	stroke-linejoin: round;
 }
 
 h1 {
