@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Locates the field on the screen in front: a screen below it may have the same label. */
+/** Unlike `getByLabel`, it skips a field with the same label on a screen lower in the stack. */
 export function getField(page: Page, label: string) {
 	return page.getByRole('textbox', { name: label, exact: true });
 }

@@ -1,12 +1,8 @@
 import type { Profile } from '@/src/api/generated';
 
-export function getFullName({ firstName, lastName }: Profile): string {
-	return `${firstName} ${lastName}`;
-}
-
 /** A business goes by its company name, when it has one. */
-export function getDisplayName(profile: Profile): string {
-	return (profile.type === 'business' && profile.companyName) || getFullName(profile);
+export function getDisplayName({ type, companyName, firstName, lastName }: Profile): string {
+	return (type === 'business' && companyName) || `${firstName} ${lastName}`;
 }
 
 /** Returns the initials of the first two words that start with a letter or a digit. */

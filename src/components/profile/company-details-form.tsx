@@ -22,6 +22,7 @@ export function CompanyDetailsForm({ profile }: { profile: Profile }) {
 				name="companyName"
 				nextField="vatNumber"
 				label={t('profile.company.companyName')}
+				multiline
 				autoCapitalize="words"
 				autoComplete="organization"
 			/>

@@ -11,7 +11,7 @@ import { Icon } from '@/src/components/ui/icon';
 import { PressableRow } from '@/src/components/ui/row';
 import { SkeletonBlock, SkeletonRows } from '@/src/components/ui/skeleton';
 import { Text } from '@/src/components/ui/text';
-import { getDisplayName, getFullName, getInitials } from '@/src/domain/profile';
+import { getDisplayName, getInitials } from '@/src/domain/profile';
 
 /** The customer's name and code, and the links to the forms of their details. */
 export function ProfileSummary({ profile }: { profile: Profile }) {
@@ -40,7 +40,7 @@ export function ProfileSummary({ profile }: { profile: Profile }) {
 				<PressableRow
 					leading={<Icon icon={IdCard} />}
 					title={t('profile.personal.title')}
-					subtitle={getFullName(profile)}
+					subtitle={profile.taxCode}
 					onPress={() => router.navigate('/profile/personal')}
 				/>
 				{profile.type === 'business' && (

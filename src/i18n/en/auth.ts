@@ -14,7 +14,7 @@ export const auth = {
 		signInSection: 'Choose how to sign in',
 		customerCode: 'Customer code',
 		taxId: 'Tax code or VAT number',
-		taxIdHint: 'That of the account holder, as printed on the bill.',
+		taxIdHint: 'The account holder’s, as printed on the bill.',
 		noMatch: 'This does not match the customer code. Check both on your bill.',
 		submit: 'Create account',
 	},
