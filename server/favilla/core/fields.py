@@ -81,7 +81,11 @@ PointCode = Annotated[
         "is not a POD (IT, 3 digits, E, 8 or 9 characters) or a PDR (14 digits)",
     ),
 ]
-Email = Annotated[str, Field(max_length=MAX_EMAIL_LENGTH), AfterValidator(_normalize_email)]
+Email = Annotated[
+    str,
+    Field(max_length=MAX_EMAIL_LENGTH, json_schema_extra={"format": "idn-email"}),
+    AfterValidator(_normalize_email),
+]
 Name = Annotated[str, limit_line(100)]
 CompanyName = Annotated[str, limit_line(200)]
 Address = Annotated[str, limit_line(300)]
