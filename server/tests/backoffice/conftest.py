@@ -63,15 +63,6 @@ def query(database):
 
 
 @pytest.fixture
-def environment(settings):
-    values = settings.model_dump(exclude_defaults=True) | {
-        "secret_key": factories.SECRET_KEY,
-        "backoffice_api_key": factories.BACKOFFICE_API_KEY,
-    }
-    return {name.upper(): str(value) for name, value in values.items()}
-
-
-@pytest.fixture
 def run_cli(database, environment):
     """Run `favilla`, which has its own connections: mark the test with `commits`."""
 

@@ -1,13 +1,16 @@
 import json
+from pathlib import Path
 
 import pytest
 
+from dev.server.database import create_temporary_database
+from dev.server.processes import find_free_port
 from tests.backoffice.rows import BILL_HEADER, BILL_LINE, CUSTOMER_CODE, PDF, PDR, POD
 from tests.support import factories
-from tests.support.infrastructure import create_temporary_database, find_free_port
 
 pytestmark = [pytest.mark.commits, pytest.mark.usefixtures("supply")]
 
+EXAMPLES_DIRECTORY = Path(__file__).parents[3] / "docs/examples"
 BILL_FILE = f"{BILL_HEADER}\n{BILL_LINE}\n"
 BILL_ARGUMENTS = (CUSTOMER_CODE, POD, "E-1", 2027)
 READING_HEADER = "customer_code,point_code,month,quantity,source"
@@ -237,3 +240,18 @@ async def test_import_succeeds_while_redis_is_down(run_cli, tmp_path):
     )
 
     assert result.exit_code == 0
+
+
+async def test_example_files_of_the_manual_import(run_cli):
+    files = [
+        ("customers", "customers.csv"),
+        ("supplies", "supplies.csv"),
+        ("bills", "bills.csv"),
+        ("bills", "payments.csv"),
+        ("readings", "readings.csv"),
+        ("messages", "messages.csv"),
+    ]
+
+    results = [await run_cli("import", kind, EXAMPLES_DIRECTORY / name) for kind, name in files]
+
+    assert [(result.exit_code, result.stderr) for result in results] == [(0, "")] * 6
