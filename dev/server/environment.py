@@ -6,8 +6,7 @@ from pathlib import Path
 
 from dev.server.database import DEVELOPMENT_DATABASE_NAME, build_database_url
 
-DEV_DIRECTORY = Path(__file__).parents[1]
-DATA_DIRECTORY = DEV_DIRECTORY / ".data"
+DATA_DIRECTORY = Path(__file__).parents[1] / ".data"
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379")
 
 

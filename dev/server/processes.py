@@ -11,6 +11,12 @@ from pathlib import Path
 
 SERVER_DIRECTORY = Path(__file__).parents[2] / "server"
 STOP_TIMEOUT_SECONDS = 3
+CELERY_COMMAND = (
+    sys.executable,
+    # Containers run as root, which Celery answers with a warning of eight lines.
+    *("-W", "ignore:You're running the worker with superuser"),
+    *("-m", "celery", "--quiet", "--app", "favilla.worker"),
+)
 
 Process = subprocess.Popen[bytes]
 Environment = Mapping[str, str]
@@ -79,16 +85,12 @@ def run_api(
     return run_process([*uvicorn, *options], environment, port, stdout)
 
 
-def run_worker(environment: Environment) -> AbstractContextManager[Process]:
-    return _run_celery(environment, "worker", "--without-mingle", "--without-gossip")
+def run_worker(
+    environment: Environment, stdout: int | None = None
+) -> AbstractContextManager[Process]:
+    options = ["--without-mingle", "--without-gossip"]
+    return run_process([*CELERY_COMMAND, "worker", *options], environment, stdout=stdout)
 
 
 def run_beat(environment: Environment) -> AbstractContextManager[Process]:
-    return _run_celery(environment, "beat")
-
-
-def _run_celery(environment: Environment, *arguments: str) -> AbstractContextManager[Process]:
-    # Containers run as root, which Celery answers with a warning of eight lines.
-    python = [sys.executable, "-W", "ignore:You're running the worker with superuser"]
-    celery = [*python, "-m", "celery", "--quiet", "--app", "favilla.worker"]
-    return run_process([*celery, *arguments], environment)
+    return run_process([*CELERY_COMMAND, "beat"], environment)

@@ -1,8 +1,8 @@
-"""An SMTP server that keeps every mail in memory and prints its links."""
+"""An SMTP server that keeps every mail in memory."""
 
 import re
 import time
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from email import message_from_bytes, policy
@@ -25,6 +25,7 @@ class Mail:
 
 @dataclass
 class SmtpSink:
+    on_mail: Callable[[Mail], None] = lambda _: None
     mails: list[Mail] = field(default_factory=list)
     # Tests map a recipient to the SMTP reply that refuses it.
     refusals: dict[str, str] = field(default_factory=dict)
@@ -69,5 +70,5 @@ class SmtpSink:
             links=re.findall(r"https?://\S+", bodies["plain"]),
         )
         self.mails.append(mail)
-        print(f"Mail to {mail.recipient}: {mail.subject}", *mail.links, flush=True)
+        self.on_mail(mail)
         return "250 OK"

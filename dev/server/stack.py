@@ -19,9 +19,9 @@ from dev.server.database import (
     prepare_development_database,
 )
 from dev.server.demo import load_demo_data
+from dev.server.demo.customers import ACCOUNTS
 from dev.server.environment import (
     DATA_DIRECTORY,
-    DEV_DIRECTORY,
     REDIS_URL,
     Ports,
     build_environment,
@@ -29,7 +29,7 @@ from dev.server.environment import (
 )
 from dev.server.processes import is_port_open, run_api, run_beat, run_redis, run_worker
 from dev.server.push_gateway import PushGateway
-from dev.server.smtp_sink import SmtpSink
+from dev.server.smtp_sink import Mail, SmtpSink
 from dev.server.stand_ins import serve_routers
 from favilla.core.settings import Settings
 
@@ -48,7 +48,7 @@ def run_stack(ports: Ports, *, is_temporary: bool) -> None:
         settings = Settings(_env_file=None)
         settings.pdf_directory.mkdir(parents=True, exist_ok=True)
 
-        sink = SmtpSink()
+        sink = SmtpSink(on_mail=_print_mail)
         stack.enter_context(sink.listen(ports.smtp))
         routers = (PushGateway().create_router(), sink.create_router())
         stack.enter_context(serve_routers(ports.stand_ins, *routers))
@@ -113,17 +113,20 @@ def _check_redis() -> None:
         sys.exit(f"Redis: {str(error).rstrip('.')}. Start it, or set REDIS_URL.")
 
 
+def _print_mail(mail: Mail) -> None:
+    print(f"Mail to {mail.recipient}: {mail.subject}", *mail.links, flush=True)
+
+
 def _print_summary(ports: Ports) -> None:
-    accounts = json.loads((DEV_DIRECTORY / "demo-accounts.json").read_text())
-    emails = ", ".join(accounts[name]["email"] for name in ("household", "business", "empty"))
-    unregistered = accounts["unregistered"]
+    emails = ", ".join(ACCOUNTS[name]["email"] for name in ("household", "business", "empty"))
+    unregistered = ACCOUNTS["unregistered"]
     print(
         "Favilla is ready",
         f"  Browser preview  http://localhost:{ports.preview}",
         f"  API              http://localhost:{ports.api}",
         f"  Pushes and mail  http://localhost:{ports.stand_ins}",
         f"  Test logins      {emails}",
-        f"  Password         {accounts['password']}",
+        f"  Password         {ACCOUNTS['password']}",
         f"  To register      customer code {unregistered['customerCode']},"
         f" tax code {unregistered['taxCode']}",
         sep="\n",
