@@ -6,7 +6,6 @@ import { getPdfFileName } from '@/src/domain/bill-document';
 import { playResultHaptic } from '@/src/services/haptics';
 import { useServices } from '@/src/services/services-context';
 import type { DocumentFile } from '@/src/services/types';
-import { useSessionStore } from '@/src/store/session-store';
 
 import { useIsOnline } from './use-is-online';
 
@@ -32,11 +31,7 @@ export function useBillPdf(bill: Bill): BillPdf {
 
 	async function runAction(action: PdfAction): Promise<void> {
 		if (action === 'download' || (action === 'share' && isOnline)) {
-			const { session } = useSessionStore.getState();
-			const content = await fetchBillPdf(bill.id);
-			// Sign-out deletes the documents, so a response that arrives after it is discarded.
-			if (useSessionStore.getState().session !== session) return;
-			await documentStorage.saveFile(file, content);
+			await documentStorage.saveFile(file, await fetchBillPdf(bill.id));
 			await savedCopy.refetch();
 			playResultHaptic('success');
 		}

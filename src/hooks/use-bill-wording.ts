@@ -20,7 +20,9 @@ type BillWording = {
 	period: string;
 	/** "Due 26 Jan · in 15 days". A bill that asks for no money gives its issue date. */
 	dueLine: string;
-	/** The payment date or the upcoming direct debit when the bill has one, or else `dueLine`. */
+	/** "Will be debited on 26 Jan", while a direct debit is upcoming. */
+	debitLine: string | null;
+	/** The payment date when the bill has one, or else `debitLine` or `dueLine`. */
 	paymentLine: string;
 	/** "€20.00 left to pay", for a partially paid bill only. */
 	remainderLine: string | null;
@@ -47,21 +49,17 @@ export function useBillWording(bill: Bill): BillWording {
 		});
 	}
 
-	function getPaymentLine(): string | null {
-		const paymentDate = getPaymentDate(bill);
-		if (getDisplayStatus(bill, today) === 'paid' && paymentDate !== null) {
-			return t('bills.due.paid', { date: formatDay(paymentDate, today) });
-		}
-		const debitDate = getUpcomingDebitDate(bill, today);
-		return debitDate && t('bills.due.debit', { date: formatDay(debitDate, today) });
-	}
-
 	const dueLine = getDueLine();
+	const paymentDate = getDisplayStatus(bill, today) === 'paid' ? getPaymentDate(bill) : null;
+	const paidLine = paymentDate && t('bills.due.paid', { date: formatDay(paymentDate, today) });
+	const debitDate = getUpcomingDebitDate(bill, today);
+	const debitLine = debitDate && t('bills.due.debit', { date: formatDay(debitDate, today) });
 
 	return {
 		period: capitalize(formatMonthRange(bill.periodFrom, bill.periodTo)),
 		dueLine,
-		paymentLine: getPaymentLine() ?? dueLine,
+		debitLine,
+		paymentLine: paidLine ?? debitLine ?? dueLine,
 		remainderLine: isPartlyPaid(bill)
 			? t('bills.leftToPay', { amount: formatMoney(getOutstandingCents(bill)) })
 			: null,

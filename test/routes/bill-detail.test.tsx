@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import type { Bill } from '@/src/api/generated';
 
 import { buildBill } from '../factories';
+import { pressButton } from '../interactions';
 import { renderApp } from '../render-app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -59,7 +60,7 @@ describe('a bill that is not cached', () => {
 			prepare: ({ api }) => api.mock.onGet(BILL_URL).reply(status, { code }),
 		});
 
-		await fireEvent.press(screen.getByRole('button', { name: 'See all bills' }));
+		await pressButton('See all bills');
 
 		expect(app.getPathname()).toBe('/bills');
 	});
@@ -78,8 +79,8 @@ describe('how to pay', () => {
 	test('a transfer copies the remainder as a plain number', async () => {
 		await renderBill({ ...TRANSFER, status: 'partially_paid', paidCents: 3000 });
 
-		await fireEvent.press(screen.getByRole('button', { name: /Bank transfer/ }));
-		await fireEvent.press(screen.getByRole('button', { name: 'Copy Amount' }));
+		await pressButton(/Bank transfer/);
+		await pressButton('Copy Amount');
 
 		expect(setStringAsync).toHaveBeenCalledWith('101,40');
 	});
@@ -90,7 +91,7 @@ describe('how to pay', () => {
 			pagopaCreditorCode: '00000000018',
 		});
 
-		await fireEvent.press(screen.getByRole('button', { name: /pagoPA/ }));
+		await pressButton(/pagoPA/);
 
 		expect(screen.getByRole('img', { name: 'pagoPA QR code' })).toBeOnTheScreen();
 	});
@@ -106,7 +107,7 @@ describe('how to pay', () => {
 		await renderBill({ ...TRANSFER, directDebitDate: '2027-01-10' });
 		expect(screen.queryByText('Bank transfer')).not.toBeOnTheScreen();
 
-		await fireEvent.press(screen.getByRole('button', { name: 'My bank refused the debit' }));
+		await pressButton('My bank refused the debit');
 
 		expect(screen.getByText('Bank transfer')).toBeOnTheScreen();
 	});

@@ -3,7 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildBill } from '../factories';
 import { routes } from '../fake-api';
 import type { FakeServices } from '../fake-services';
-import { advanceTime, renderApp } from '../render-app';
+import { pressButton } from '../interactions';
+import { renderApp } from '../render-app';
 
 const SYNCED_BILL_COUNT = 500;
 
@@ -21,11 +22,6 @@ async function launchOffline(url = '/bills') {
 	return app;
 }
 
-async function exportCsv() {
-	await fireEvent.press(screen.getByRole('button', { name: 'Export CSV' }));
-	await advanceTime();
-}
-
 function countExportedBills({ documentStorage }: FakeServices) {
 	const csv = documentStorage.files.get('Favilla_bills_2027-01-11.csv') as string;
 	return csv.split('\r\n').length - 1;
@@ -34,7 +30,7 @@ function countExportedBills({ documentStorage }: FakeServices) {
 test('bills older than the synced ones are listed, each once', async () => {
 	await renderApp({ url: '/bills', bills });
 
-	await fireEvent.press(screen.getByRole('button', { name: /^Year/ }));
+	await pressButton(/^Year/);
 	await fireEvent.press(screen.getByRole('radio', { name: '2020' }));
 
 	expect(screen.getAllByText(/^No\. /)).toHaveLength(2);
@@ -57,8 +53,7 @@ test('older bills that failed to load arrive after "Try again"', async () => {
 	expect(screen.getByText('We could not load your older bills.')).toBeOnTheScreen();
 
 	app.api.serveFixtures();
-	await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-	await advanceTime();
+	await pressButton('Try again');
 
 	expect(screen.queryByText('We could not load your older bills.')).not.toBeOnTheScreen();
 });
@@ -66,7 +61,7 @@ test('older bills that failed to load arrive after "Try again"', async () => {
 test('the export shares the whole history', async () => {
 	const { services } = await renderApp({ url: '/bills', bills });
 
-	await exportCsv();
+	await pressButton('Export CSV');
 
 	expect(countExportedBills(services)).toBe(502);
 	expect(services.documentStorage.shareFile).toHaveBeenCalledWith({
@@ -78,7 +73,7 @@ test('the export shares the whole history', async () => {
 test('offline, the export refuses an incomplete history', async () => {
 	const { services } = await launchOffline();
 
-	await exportCsv();
+	await pressButton('Export CSV');
 
 	expect(screen.getByText(/the file would be incomplete/)).toBeOnTheScreen();
 	expect(services.documentStorage.shareFile).not.toHaveBeenCalled();
@@ -87,7 +82,7 @@ test('offline, the export refuses an incomplete history', async () => {
 test('offline, overdue bills of any age can be exported', async () => {
 	const { services } = await launchOffline('/bills?status=overdue');
 
-	await exportCsv();
+	await pressButton('Export CSV');
 
 	expect(countExportedBills(services)).toBe(1);
 });

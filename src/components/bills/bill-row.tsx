@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -7,7 +6,7 @@ import { CommodityIcon } from '@/src/components/supplies/commodity-icon';
 import { Badge } from '@/src/components/ui/badge';
 import { Text } from '@/src/components/ui/text';
 import type { BillWithSupply } from '@/src/domain/bill-filters';
-import { getDisplayStatus, isOutstanding, isPastDue } from '@/src/domain/bill-status';
+import { getDisplayStatus, isPastDue } from '@/src/domain/bill-status';
 import { getStreet } from '@/src/domain/sites';
 import { useBillWording } from '@/src/hooks/use-bill-wording';
 import { useFormatters } from '@/src/hooks/use-language';
@@ -23,73 +22,53 @@ export function BillRow({ bill, supply, isStreetShown }: BillRowProps) {
 	const { t } = useTranslation();
 	const { formatMoney } = useFormatters();
 	const today = useToday();
-	const { period, dueLine, paymentLine, remainderLine } = useBillWording(bill);
+	const { period, dueLine, debitLine, remainderLine } = useBillWording(bill);
 	const status = getDisplayStatus(bill, today);
-	const amount = formatMoney(bill.amountCents);
-	const number = t('bills.number', { number: bill.number });
-	const dateLine = isOutstanding(bill) ? paymentLine : dueLine;
-	const dateColor = isPastDue(bill, today) ? 'danger' : 'muted';
-	const street = isStreetShown ? getStreet(supply.address) : null;
-	const closedTag = supply.status === 'closed' ? t('bills.closedSupply') : null;
-	const label = [
-		t(`common.commodity.${supply.commodity}`),
-		period,
-		amount,
-		t(`common.billStatus.${status}`),
-		dateLine,
-		remainderLine,
-		number,
-		street,
-		closedTag,
-	];
+	const isOverdue = status === 'overdue';
+	const isSupplyClosed = supply.status === 'closed';
 
 	return (
 		<Pressable
 			role="button"
-			aria-label={label.filter(Boolean).join(', ')}
 			onPress={() => router.push(`/bills/${bill.id}`)}
-			className="active:opacity-60"
+			className="flex-row items-center gap-3 px-4 py-3 active:opacity-60"
 		>
-			<View
-				className={clsx(
-					'absolute inset-0 bg-danger-soft',
-					status === 'overdue' ? 'opacity-50' : 'opacity-0'
-				)}
-			/>
-			<View className="flex-row items-center gap-3 px-4 py-3">
+			{/* At full strength the tint would hide the badge, which has the same colour. */}
+			{isOverdue && <View className="absolute inset-0 bg-danger-soft opacity-50" />}
+			<View role="img" aria-label={t(`common.commodity.${supply.commodity}`)}>
 				<CommodityIcon commodity={supply.commodity} />
-				<View className="flex-1 gap-0.5">
-					<View className={LINE_CLASS_NAME}>
-						<Text weight="semibold">{period}</Text>
-						<Text variant="heading" color={status === 'overdue' ? 'danger' : 'text'}>
-							{amount}
-						</Text>
-					</View>
-					<View className={LINE_CLASS_NAME}>
-						<Text variant="caption" color="muted" className="shrink">
-							{number}
-						</Text>
-						<BillStatusBadge status={status} />
-					</View>
-					<Text variant="caption" color={dateColor}>
-						{dateLine}
+			</View>
+			<View className="flex-1 gap-0.5">
+				<View className={LINE_CLASS_NAME}>
+					<Text weight="semibold">{period}</Text>
+					<Text variant="heading" color={isOverdue ? 'danger' : 'text'}>
+						{formatMoney(bill.amountCents)}
 					</Text>
-					{remainderLine !== null && (
-						<Text variant="caption" weight="medium">
-							{remainderLine}
-						</Text>
-					)}
-					{(street !== null || closedTag !== null) && (
-						<View className={LINE_CLASS_NAME}>
-							{street !== null && (
-								<Text variant="caption" color="muted" className="shrink">
-									{street}
-								</Text>
-							)}
-							{closedTag !== null && <Badge label={closedTag} />}
-						</View>
-					)}
 				</View>
+				<View className={LINE_CLASS_NAME}>
+					<Text variant="caption" color="muted" className="shrink">
+						{t('bills.number', { number: bill.number })}
+					</Text>
+					<BillStatusBadge status={status} />
+				</View>
+				<Text variant="caption" color={isPastDue(bill, today) ? 'danger' : 'muted'}>
+					{dueLine}
+				</Text>
+				{[remainderLine, debitLine].filter(Boolean).map((line) => (
+					<Text key={line} variant="caption" weight="medium">
+						{line}
+					</Text>
+				))}
+				{(isStreetShown || isSupplyClosed) && (
+					<View className={LINE_CLASS_NAME}>
+						{isStreetShown && (
+							<Text variant="caption" color="muted" className="shrink">
+								{getStreet(supply.address)}
+							</Text>
+						)}
+						{isSupplyClosed && <Badge label={t('bills.closedSupply')} />}
+					</View>
+				)}
 			</View>
 		</Pressable>
 	);

@@ -12,7 +12,7 @@ export function BillListSkeleton() {
 				<SkeletonBlock className="h-11 flex-1 rounded-full" />
 			</View>
 			<SkeletonBlock className="mx-1 mt-2 h-3 w-16 rounded-full" />
-			<SkeletonRows rowCount={6} />
+			<SkeletonRows rowCount={5} />
 		</>
 	);
 }
@@ -27,7 +27,7 @@ export function BillDetailSkeleton() {
 			</View>
 			<SkeletonBlock className="h-[52px] rounded-button" />
 			<SkeletonRows rowCount={1} />
-			<SkeletonRows rowCount={4} />
+			<SkeletonRows rowCount={3} />
 		</>
 	);
 }

@@ -37,7 +37,12 @@ export function StackHeader({ title, action }: HeaderProps) {
 	return (
 		<View className="min-h-[56px] flex-row items-center gap-1 px-1.5">
 			<IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigateBack} />
-			<Text role="heading" variant="heading" numberOfLines={2} className="flex-1 text-center">
+			<Text
+				role="heading"
+				variant="heading"
+				numberOfLines={2}
+				className="min-w-0 flex-1 text-center"
+			>
 				{title}
 			</Text>
 			<View className="min-w-11">{action}</View>

@@ -84,7 +84,7 @@ export const bills = {
 		},
 		transfer: {
 			title: 'Bank transfer',
-			summary: 'IBAN and payment details',
+			summary: 'IBAN and reference',
 			payee: 'Payee',
 			iban: 'IBAN',
 			reference: 'Reference',
