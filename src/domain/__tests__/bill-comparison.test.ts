@@ -124,7 +124,7 @@ test('an estimated base makes the comparison estimated', () => {
 	expect(compareBill(buildItemizedBill(), [baseBill])?.isEstimated).toBe(true);
 });
 
-test('the parts are whole cents that sum to the difference', () => {
+test('the parts are whole cents that sum to the difference', async () => {
 	const figures = fc
 		.record({
 			quantity: fc.nat(100_000_000).map((thousandths) => thousandths / 1000),
@@ -133,7 +133,7 @@ test('the parts are whole cents that sum to the difference', () => {
 		})
 		.filter(({ consumptionCents, otherCents }) => consumptionCents + otherCents >= 0);
 
-	fc.assert(
+	await fc.assert(
 		fc.property(figures, figures, (current, base) => {
 			const { usage, unitPrice, otherCharges } = compareFigures(current, base).parts;
 
