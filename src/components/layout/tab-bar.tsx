@@ -38,7 +38,7 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
 							});
 							if (!isSelected) navigateToTab(route.key);
 						}}
-						className="min-w-[52px] grow flex-col-reverse items-center justify-end gap-0.5 pb-2 pt-2.5 active:opacity-70"
+						className="min-w-[18.5%] grow flex-col-reverse items-center justify-end gap-0.5 pb-2 pt-2.5 active:opacity-70"
 					>
 						{/* The title precedes the badge in the tree, as it does in the label. */}
 						<Text

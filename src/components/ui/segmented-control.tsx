@@ -44,7 +44,10 @@ export function SegmentedControl<Value extends string | number>({
 						role="tab"
 						aria-selected={isSelected}
 						onPress={() => selectSegment(segment)}
-						className="min-h-11 shrink grow p-[3px] active:opacity-70"
+						className={clsx(
+							'min-h-11 shrink grow p-[3px] active:opacity-70',
+							segments.length === 3 && 'min-w-[31%]'
+						)}
 					>
 						<View
 							className={clsx(
