@@ -30,6 +30,14 @@ div:has(> input[role='switch']:checked) > div:nth-child(2) {
 	left: 22px !important;
 }
 
+/*
+ * On a phone, the chart's drag gesture yields to a vertical scroll. In a browser, Gesture Handler
+ * resets `touch-action` to `none` on every render, which would block that scroll.
+ */
+[role='radiogroup'] {
+	touch-action: pan-y !important;
+}
+
 /* Stands in for the system's notification banners. */
 #notification-banners {
 	position: fixed;

@@ -16,7 +16,8 @@ export function measureClick(control: Locator): Promise<number> {
 		const waitForPaint = () =>
 			new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
-		await new Promise((resolve) => requestIdleCallback(resolve));
+		// Without a timeout, a throttled page on a busy machine can wait minutes for an idle period.
+		await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
 		const startTime = performance.now();
 		element.click();
 		await waitForPaint();

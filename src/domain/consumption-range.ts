@@ -32,47 +32,42 @@ export function getMonthBounds(entries: Series): MonthBounds | null {
 	return firstMonth && lastMonth ? { firstMonth, lastMonth } : null;
 }
 
-/** Pages count back from `lastMonth`, which is on page 0. */
-function getPageIndex(
-	lastMonth: CalendarDate,
+/** Pages count back from `lastMonth`. Returns the last month of the page that holds `month`. */
+export function getPageEndMonth(
+	{ lastMonth }: MonthBounds,
 	month: CalendarDate,
 	rangeLength: RangeLength
-): number {
-	return Math.floor(countMonthsBetween(month, lastMonth) / rangeLength);
+): CalendarDate {
+	const pageIndex = Math.floor(countMonthsBetween(month, lastMonth) / rangeLength);
+	return addMonths(lastMonth, -pageIndex * rangeLength);
 }
 
 /** Returns `chosenMonth`, or the latest complete month when it is null or on no page. */
 export function getSelectedMonth(
 	series: Series,
-	{ firstMonth, lastMonth }: MonthBounds,
+	bounds: MonthBounds,
 	chosenMonth: CalendarDate | null,
 	rangeLength: RangeLength
 ): CalendarDate {
-	if (
+	const isOnPage =
 		chosenMonth !== null &&
-		chosenMonth <= lastMonth &&
-		getPageIndex(lastMonth, chosenMonth, rangeLength) <=
-			getPageIndex(lastMonth, firstMonth, rangeLength)
-	) {
-		return chosenMonth;
-	}
-	return findLatestCompleteMonth(series)?.month ?? lastMonth;
+		chosenMonth <= bounds.lastMonth &&
+		getPageEndMonth(bounds, chosenMonth, rangeLength) >= bounds.firstMonth;
+
+	return isOnPage ? chosenMonth : (findLatestCompleteMonth(series)?.month ?? bounds.lastMonth);
 }
 
-/** Returns the page that holds `month`. */
 export function getMonthRange(
 	{ firstMonth, lastMonth }: MonthBounds,
-	month: CalendarDate,
+	endMonth: CalendarDate,
 	rangeLength: RangeLength
 ): MonthRange {
-	const pageIndex = getPageIndex(lastMonth, month, rangeLength);
-	const endMonth = addMonths(lastMonth, -pageIndex * rangeLength);
 	const earlierEndMonth = addMonths(endMonth, -rangeLength);
 
 	return {
 		months: listMonths(endMonth, rangeLength),
 		earlierEndMonth: earlierEndMonth >= firstMonth ? earlierEndMonth : null,
-		laterEndMonth: pageIndex > 0 ? addMonths(endMonth, rangeLength) : null,
+		laterEndMonth: endMonth < lastMonth ? addMonths(endMonth, rangeLength) : null,
 	};
 }
 

@@ -16,7 +16,7 @@ import { MonthColumns } from './month-columns';
 
 export const AVERAGE_LINE_PROPS = { strokeWidth: 1.5, strokeDasharray: [4, 3] };
 
-const PLOT_HEIGHT = 156;
+const PLOT_HEIGHT = 148;
 /** Room for half of the top and the bottom tick label. */
 const PLOT_PADDING = 8;
 const TICK_COUNT = 3;
@@ -24,8 +24,9 @@ const TICK_FONT_SIZE = 11;
 const TICK_CHARACTER_WIDTH = 6.5;
 const TICK_LABEL_GAP = 6;
 const ABBREVIATION_THRESHOLD = 10_000;
-/** Fractions of a month's column: the bar, and how far last year's bar sticks out behind it. */
-const BAR_WIDTH_RATIO = 0.58;
+/** Fractions of a month's column. Last year's bar is narrower and offset to the left. */
+const BAR_WIDTH_RATIO = 0.6;
+const LAST_YEAR_WIDTH_RATIO = 0.32;
 const LAST_YEAR_OFFSET_RATIO = 0.2;
 
 function createValueScale(bars: readonly ChartBar[]) {
@@ -33,9 +34,10 @@ function createValueScale(bars: readonly ChartBar[]) {
 	const minimum = Math.min(0, ...values);
 	const maximum = Math.max(0, ...values);
 
-	return scaleLinear([PLOT_HEIGHT - PLOT_PADDING, PLOT_PADDING])
-		.domain([minimum, minimum === maximum ? 100 : maximum])
-		.nice(TICK_COUNT);
+	return scaleLinear([PLOT_HEIGHT - PLOT_PADDING, PLOT_PADDING]).domain([
+		minimum,
+		minimum === maximum ? 100 : maximum,
+	]);
 }
 
 type BarChartProps = {
@@ -47,8 +49,14 @@ type BarChartProps = {
 	onSelectMonth: (month: CalendarDate) => void;
 };
 
-export function BarChart({ average, ...columns }: BarChartProps) {
-	const { bars, unit, commodity, selectedMonth } = columns;
+export function BarChart({
+	bars,
+	average,
+	unit,
+	commodity,
+	selectedMonth,
+	onSelectMonth,
+}: BarChartProps) {
 	const { t } = useTranslation();
 	const { formatQuantity } = useFormatters();
 	const colors = useColors();
@@ -85,7 +93,7 @@ export function BarChart({ average, ...columns }: BarChartProps) {
 					<BarMark
 						variant={lastYear.value === 0 ? 'zero' : 'actual'}
 						x={x - lastYearOffset}
-						width={barWidth}
+						width={columnWidth * LAST_YEAR_WIDTH_RATIO}
 						baselineY={baselineY}
 						height={baselineY - scale(lastYear.value)}
 						color={colors.border}
@@ -146,7 +154,15 @@ export function BarChart({ average, ...columns }: BarChartProps) {
 				</View>
 			)}
 			<View style={{ marginLeft: axisWidth }}>
-				<MonthColumns {...columns} plotHeight={PLOT_HEIGHT} columnWidth={columnWidth} />
+				<MonthColumns
+					bars={bars}
+					unit={unit}
+					commodity={commodity}
+					selectedMonth={selectedMonth}
+					onSelectMonth={onSelectMonth}
+					plotHeight={PLOT_HEIGHT}
+					columnWidth={columnWidth}
+				/>
 			</View>
 		</View>
 	);

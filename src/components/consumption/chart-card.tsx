@@ -30,6 +30,8 @@ type ChartCardProps = {
 	commodity: Commodity;
 	receivedAt: Date | null;
 	selectedMonth: CalendarDate;
+	/** The last month of the page. While it stays the same, a selection rebuilds no bar. */
+	endMonth: CalendarDate;
 	rangeLength: RangeLength;
 	onSelectMonth: (month: CalendarDate) => void;
 	onChangeRangeLength: (rangeLength: RangeLength) => void;
@@ -43,12 +45,13 @@ export function ChartCard({
 	commodity,
 	receivedAt,
 	selectedMonth,
+	endMonth,
 	rangeLength,
 	onSelectMonth,
 	onChangeRangeLength,
 	unitSwitch,
 }: ChartCardProps) {
-	const range = getMonthRange(bounds, selectedMonth, rangeLength);
+	const range = getMonthRange(bounds, endMonth, rangeLength);
 	const bars = buildChartBars(series, range.months);
 	const average = calculateAverage(series, range.months);
 

@@ -71,38 +71,46 @@ export function ChartLegend({ bars, average, unit, commodity, receivedAt }: Char
 	const variants = bars.map((bar) => getBarVariant(bar.entry));
 
 	return (
-		<View className="flex-row flex-wrap gap-x-3 gap-y-1">
-			{average && (
-				<LegendItem
-					label={t('consumption.chart.average', { value: formatFigure(average) })}
-				>
-					<Line
-						{...AVERAGE_LINE_PROPS}
-						x2={SWATCH_SIZE}
-						y1={SWATCH_SIZE / 2}
-						y2={SWATCH_SIZE / 2}
-						stroke={colors.text}
+		<View className="gap-1.5 pt-1">
+			<View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1.5">
+				{average && (
+					<LegendItem
+						label={t('consumption.chart.average', { value: formatFigure(average) })}
+					>
+						<Line
+							{...AVERAGE_LINE_PROPS}
+							x2={SWATCH_SIZE}
+							y1={SWATCH_SIZE / 2}
+							y2={SWATCH_SIZE / 2}
+							stroke={colors.text}
+						/>
+					</LegendItem>
+				)}
+				{receivedAt && (
+					<Text variant="footnote" weight="regular" color="muted">
+						{t('common.updatedAt', { time: formatInstant(receivedAt, today) })}
+					</Text>
+				)}
+			</View>
+			<View className="flex-row flex-wrap gap-x-3 gap-y-1.5">
+				{bars.some((bar) => bar.lastYear) && (
+					<BarItem
+						label={t('consumption.chart.lastYear')}
+						variant="actual"
+						color={colors.border}
 					/>
-				</LegendItem>
-			)}
-			{bars.some((bar) => bar.lastYear) && (
-				<BarItem
-					label={t('consumption.chart.lastYear')}
-					variant="actual"
-					color={colors.border}
-				/>
-			)}
-			{variants.includes('estimated') && (
-				<BarItem label={t('common.estimated')} variant="estimated" color={color} />
-			)}
-			{variants.includes('partial') && (
-				<BarItem label={t('consumption.chart.partial')} variant="partial" color={color} />
-			)}
-			{receivedAt && (
-				<Text variant="footnote" weight="regular" color="muted" className="grow text-right">
-					{t('common.updatedAt', { time: formatInstant(receivedAt, today) })}
-				</Text>
-			)}
+				)}
+				{variants.includes('estimated') && (
+					<BarItem label={t('common.estimated')} variant="estimated" color={color} />
+				)}
+				{variants.includes('partial') && (
+					<BarItem
+						label={t('consumption.chart.partial')}
+						variant="partial"
+						color={color}
+					/>
+				)}
+			</View>
 		</View>
 	);
 }

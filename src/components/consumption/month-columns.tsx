@@ -23,118 +23,118 @@ function isJanuary(bar: ChartBar | undefined): boolean {
 	return bar?.month.endsWith('-01-01') ?? false;
 }
 
-type MonthColumnsProps = {
-	bars: readonly ChartBar[];
+type ColumnProps = {
 	unit: SeriesUnit;
 	commodity: Commodity;
-	selectedMonth: CalendarDate;
-	onSelectMonth: (month: CalendarDate) => void;
 	plotHeight: number;
 	columnWidth: number;
+	onSelectMonth: (month: CalendarDate) => void;
 };
 
-/** The chart's month axis and its controls: one labelled button over each bar, and a drag across. */
-export function MonthColumns({
-	bars,
+type MonthColumnProps = ColumnProps & { bar: ChartBar; isSelected: boolean; hasYear: boolean };
+
+function MonthColumn({
+	bar: { month, entry, lastYear },
+	isSelected,
+	hasYear,
 	unit,
 	commodity,
-	selectedMonth,
-	onSelectMonth,
 	plotHeight,
 	columnWidth,
-}: MonthColumnsProps) {
+	onSelectMonth,
+}: MonthColumnProps) {
 	const { t } = useTranslation();
 	const { formatDate } = useFormatters();
 	const { formatValue, missingLabel, partialLabel } = useSeriesWording(unit);
 	const colors = useColors();
 	const nameStyle = columnWidth < MIN_SHORT_NAME_WIDTH ? 'monthInitial' : 'monthShort';
+	const details = [
+		entry ? formatValue(entry.value) : missingLabel,
+		entry?.isEstimated && t('consumption.chart.estimated'),
+		entry?.isPartial && partialLabel,
+		lastYear && t('consumption.chart.lastYearValue', { value: formatValue(lastYear.value) }),
+		lastYear?.isEstimated && t('consumption.chart.estimated'),
+	];
 
-	function selectBar(bar: ChartBar | undefined) {
-		if (bar === undefined || bar.month === selectedMonth) return;
+	return (
+		<Pressable
+			role="radio"
+			aria-label={`${formatDate(month, 'monthYear')}: ${details.filter(Boolean).join(', ')}`}
+			aria-checked={isSelected}
+			onPress={() => !isSelected && onSelectMonth(month)}
+			style={{ flex: 1, paddingTop: plotHeight - 2, alignItems: 'center' }}
+		>
+			<View
+				className="w-full max-w-10 rounded-full py-0.5"
+				style={{
+					backgroundColor: isSelected ? colors[`${commodity}Soft`] : colors.surface,
+				}}
+			>
+				<Text
+					variant="footnote"
+					weight={isSelected ? 'bold' : 'regular'}
+					color={isSelected ? commodity : 'muted'}
+					maxFontSizeMultiplier={MAX_FONT_SCALE}
+					className="text-center"
+				>
+					{capitalize(formatDate(month, nameStyle))}
+				</Text>
+			</View>
+			{hasYear && (
+				<Text
+					variant="footnote"
+					color="muted"
+					maxFontSizeMultiplier={MAX_FONT_SCALE}
+					className="w-9 text-center"
+					style={{ fontSize: 10 }}
+				>
+					{getYear(month)}
+				</Text>
+			)}
+		</Pressable>
+	);
+}
+
+type MonthColumnsProps = ColumnProps & { bars: readonly ChartBar[]; selectedMonth: CalendarDate };
+
+/** The chart's month axis and its controls: one labelled button over each bar, and a drag across. */
+export function MonthColumns({ bars, selectedMonth, onSelectMonth, ...column }: MonthColumnsProps) {
+	const { t } = useTranslation();
+
+	function selectMonth(month: CalendarDate) {
 		playSelectionHaptic();
-		onSelectMonth(bar.month);
-	}
-
-	function describeBar({ month, entry, lastYear }: ChartBar): string {
-		const details = [
-			entry ? formatValue(entry.value) : missingLabel,
-			entry?.isEstimated && t('consumption.chart.estimated'),
-			entry?.isPartial && partialLabel,
-			lastYear &&
-				t('consumption.chart.lastYearValue', { value: formatValue(lastYear.value) }),
-			lastYear?.isEstimated && t('consumption.chart.estimated'),
-		];
-		return `${formatDate(month, 'monthYear')}: ${details.filter(Boolean).join(', ')}`;
+		onSelectMonth(month);
 	}
 
 	const dragGesture = usePanGesture({
 		activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
 		failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
 		runOnJS: true,
-		onUpdate: (event) => selectBar(bars[Math.floor(event.x / columnWidth)]),
+		onUpdate: (event) => {
+			const bar = bars[Math.floor(event.x / column.columnWidth)];
+			if (bar && bar.month !== selectedMonth) selectMonth(bar.month);
+		},
 	});
 
-	const columns = bars.map((bar, index) => ({
-		bar,
-		description: describeBar(bar),
-		name: capitalize(formatDate(bar.month, nameStyle)),
-		// The first column names its year unless January's label would touch it.
-		hasYear: isJanuary(bar) || (index === 0 && !isJanuary(bars[1])),
-	}));
-
 	return (
-		<GestureDetector gesture={dragGesture} touchAction="pan-y">
+		<GestureDetector gesture={dragGesture}>
 			<View
 				role="radiogroup"
 				aria-label={t('consumption.chart.label')}
 				collapsable={false}
 				className="flex-row"
 			>
-				{columns.map(({ bar, description, name, hasYear }) => {
-					const isSelected = bar.month === selectedMonth;
-
-					return (
-						<Pressable
-							key={bar.month}
-							role="radio"
-							aria-label={description}
-							aria-checked={isSelected}
-							onPress={() => selectBar(bar)}
-							style={{ flex: 1, paddingTop: plotHeight - 2, alignItems: 'center' }}
-						>
-							<View
-								className="w-full max-w-10 rounded-full py-0.5"
-								style={{
-									backgroundColor:
-										colors[
-											isSelected ? (`${commodity}Soft` as const) : 'surface'
-										],
-								}}
-							>
-								<Text
-									variant="footnote"
-									weight={isSelected ? 'bold' : 'regular'}
-									color={isSelected ? commodity : 'muted'}
-									maxFontSizeMultiplier={MAX_FONT_SCALE}
-									className="text-center"
-								>
-									{name}
-								</Text>
-							</View>
-							{hasYear && (
-								<Text
-									variant="footnote"
-									color="muted"
-									maxFontSizeMultiplier={MAX_FONT_SCALE}
-									className="w-9 text-center"
-									style={{ fontSize: 10 }}
-								>
-									{getYear(bar.month)}
-								</Text>
-							)}
-						</Pressable>
-					);
-				})}
+				{bars.map((bar, index) => (
+					<MonthColumn
+						key={bar.month}
+						{...column}
+						bar={bar}
+						isSelected={bar.month === selectedMonth}
+						// The first column names its year unless January's label would touch it.
+						hasYear={isJanuary(bar) || (index === 0 && !isJanuary(bars[1]))}
+						onSelectMonth={selectMonth}
+					/>
+				))}
 			</View>
 		</GestureDetector>
 	);

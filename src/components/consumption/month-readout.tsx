@@ -27,7 +27,7 @@ export function MonthReadout({ month, entry, unit, action }: MonthReadoutProps) 
 	const number = entry && (unit === 'EUR' ? formatMoney : formatQuantity)(entry.value);
 
 	return (
-		<View>
+		<View className="gap-0.5 pb-1">
 			<Text variant="caption" color="muted">
 				{markEstimate(caption, entry?.isEstimated ?? false)}
 			</Text>
@@ -40,7 +40,7 @@ export function MonthReadout({ month, entry, unit, action }: MonthReadoutProps) 
 					<Text variant={number.length > MAX_LARGE_NUMBER_LENGTH ? 'subtitle' : 'title'}>
 						{number}
 						{unit !== 'EUR' && (
-							<Text variant="caption" color="muted">{` ${unit}`}</Text>
+							<Text color="muted" style={{ letterSpacing: 0 }}>{` ${unit}`}</Text>
 						)}
 					</Text>
 				)}

@@ -9,6 +9,8 @@ import { Text } from '@/src/components/ui/text';
 import { useFormatters } from '@/src/hooks/use-language';
 
 const ICON_SIZES = { caption: 14, subtitle: 18 };
+/** A longer percentage fits half of a narrow phone only in the small size. */
+const MAX_LARGE_PERCENT = 1000;
 
 function getAppearance(percent: number) {
 	if (percent > 0) return { icon: TrendingUp, color: 'warning' } as const;
@@ -31,13 +33,16 @@ export function PercentChange({
 	const { t } = useTranslation();
 	const { formatPercentChange } = useFormatters();
 	const { icon, color } = getAppearance(percent ?? 0);
+	const size = Math.abs(percent ?? 0) < MAX_LARGE_PERCENT ? variant : 'caption';
 
 	return (
 		<View className="flex-row flex-wrap items-center gap-x-1">
-			{percent !== null && <Icon icon={icon} color={color} size={ICON_SIZES[variant]} />}
-			<Text variant={variant} weight="semibold" color={color} className="shrink">
-				{percent === null ? '—' : formatPercentChange(percent)}
-			</Text>
+			<View className="shrink flex-row items-center gap-1">
+				{percent !== null && <Icon icon={icon} color={color} size={ICON_SIZES[size]} />}
+				<Text variant={size} weight="semibold" color={color} className="shrink">
+					{percent === null ? '—' : formatPercentChange(percent)}
+				</Text>
+			</View>
 			{percent !== null && isEstimated && (
 				<Text variant="caption" color="muted">
 					{t('common.estimated')}

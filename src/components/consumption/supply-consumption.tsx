@@ -7,7 +7,11 @@ import type { Reading, Supply } from '@/src/api/generated';
 import { EmptyState } from '@/src/components/ui/empty-state';
 import { SegmentedControl } from '@/src/components/ui/segmented-control';
 import type { CalendarDate } from '@/src/domain/calendar';
-import { getSelectedMonth, type RangeLength } from '@/src/domain/consumption-range';
+import {
+	getPageEndMonth,
+	getSelectedMonth,
+	type RangeLength,
+} from '@/src/domain/consumption-range';
 import { findMonth, type SeriesUnit } from '@/src/domain/consumption-series';
 import { UNITS } from '@/src/domain/sites';
 import { useSupplySeries } from '@/src/hooks/use-supply-series';
@@ -85,6 +89,7 @@ export function SupplyConsumption({
 				commodity={commodity}
 				receivedAt={unit === 'EUR' ? null : receivedAt}
 				selectedMonth={month}
+				endMonth={getPageEndMonth(bounds, month, rangeLength)}
 				rangeLength={rangeLength}
 				onSelectMonth={setChosenMonth}
 				onChangeRangeLength={onChangeRangeLength}

@@ -14,9 +14,9 @@ import { useColors } from '@/src/theme/theme-context';
 import { capitalize } from '@/src/utils/formatters';
 
 const BAND_COLORS: Record<TimeBand, ColorName> = {
-	f1: 'electricityFill',
-	f2: 'accent',
-	f3: 'muted',
+	f1: 'accent',
+	f2: 'electricityFill',
+	f3: 'outline',
 };
 
 /** The F1, F2 and F3 split of `reading`. Absent when the reading does not carry it. */

@@ -80,7 +80,7 @@ export function YearToDateSection({ series, month, unit, commodity }: YearToDate
 					year={year - 1}
 					total={formatValue(lastYearTotal)}
 					fraction={lastYearTotal / maximum}
-					color="border"
+					color="outline"
 				/>
 				{skippedMonthCount > 0 && (
 					<Text variant="caption" color="muted">

@@ -67,10 +67,10 @@ export const consumption: typeof en.consumption = {
 	},
 	timeBands: {
 		title: 'Fasce orarie',
-		f1: { name: 'F1 · Ore di punta', hours: 'Lun–ven 8:00–19:00' },
+		f1: { name: 'F1 · Ore di punta', hours: 'Lun–ven 8–19' },
 		f2: {
 			name: 'F2 · Ore intermedie',
-			hours: 'Lun–ven 7:00–8:00 e 19:00–23:00, sab 7:00–23:00',
+			hours: 'Lun–ven 7–8 e 19–23, sab 7–23',
 		},
 		f3: { name: 'F3 · Fuori punta', hours: 'Notte, domenica e festivi' },
 		explanation:
