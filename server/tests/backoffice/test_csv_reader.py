@@ -84,7 +84,9 @@ def test_accent_after_megabytes_of_ascii_is_decoded(read, encoding):
     assert read(content.encode(encoding), MessageRow)[-1].body == "Forlì: 5 €"
 
 
-@pytest.mark.parametrize("title", ["È", "±§¶÷¤", "伶梨糠电", "Рата", "👨\u200d💻 ✅"])
+@pytest.mark.parametrize(
+    "title", ["È", "€ Forlì", "MüllerMüller", "±§¶÷¤", "伶梨糠电", "Рата", "👨\u200d💻 ✅"]
+)
 def test_unusual_utf8_text_is_not_taken_for_windows_1252(read, title):
     assert read(f"customer_code,reference,title\nALL,a,{title}", MessageRow)[0].title == title
 

@@ -14,7 +14,8 @@ import charset_normalizer
 
 from favilla.backoffice.limits import MAX_LINE_LENGTH
 
-ENCODINGS = ["utf_8", "cp1252", "utf_16"]
+# In order of precedence. The library's own ranking can read valid UTF-8 as Windows-1252.
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 ENCODING_SAMPLE_BYTES = 1_000_000
 DELIMITERS = ",;\t"
 MAX_HEADER_LINE = 20
@@ -40,12 +41,15 @@ def detect_encoding(path: Path) -> str:
         )
         sample = next(filterfalse(bytes.isascii, blocks), b"")
     # In UTF-16 a final 0x0A byte is half of a character.
-    match = charset_normalizer.from_bytes(
-        sample.removesuffix(b"\n"), cp_isolation=ENCODINGS, threshold=100
-    ).best()
-    if match is None:
+    matches = charset_normalizer.from_bytes(
+        sample.removesuffix(b"\n"),
+        cp_isolation=ENCODINGS,
+        threshold=100,
+        preemptive_behaviour=False,
+    )
+    if not matches:
         raise UnreadableFileError("is not UTF-8 or Windows-1252 text; save it as CSV")
-    return match.encoding
+    return min((match.encoding for match in matches), key=ENCODINGS.index)
 
 
 def read_table(file: TextIO, mandatory_columns: Collection[str]) -> Table:
