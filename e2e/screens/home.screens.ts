@@ -1,25 +1,16 @@
 import { expect } from '@playwright/test';
 
 import demoAccounts from '@/dev/demo-accounts.json' with { type: 'json' };
-import { addDays, addMonths, getMonthStart } from '@/src/domain/calendar';
+import { addDays } from '@/src/domain/calendar';
 
 import { API_URL } from '../support/addresses';
 import { today } from '../support/back-office';
 import { launchSignedIn } from '../support/fixtures';
+import { buildReadingRows } from '../support/readings';
 import { captureScreens } from '../support/screens';
 
 const { password } = demoAccounts;
 const READINGS_URL = `${API_URL}/readings?*`;
-
-/** One reading per quantity, ending last month. A null leaves its month missing. */
-function buildReadings(quantities: (number | null)[]) {
-	return quantities
-		.map((quantity, index) => ({
-			month: addMonths(getMonthStart(today), index - quantities.length),
-			quantity,
-		}))
-		.filter(({ quantity }) => quantity !== null);
-}
 
 captureScreens('Home of a household, in each state', async ({ page, strings, capture }) => {
 	await page.route(READINGS_URL, () => {});
@@ -95,7 +86,7 @@ captureScreens('Home with extreme values', async ({ page, backOffice, strings, c
 			commodity,
 			priceEndDate,
 		});
-		await backOffice.createReadings(supply, buildReadings([...quantities]));
+		await backOffice.createReadings(supply, buildReadingRows([...quantities]));
 		await backOffice.createBill(supply, { amountCents: 12_345_678 });
 	}
 	for (const street of ['Alfieri', 'Dante', 'Foscolo', 'Leopardi', 'Manzoni']) {
