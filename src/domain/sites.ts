@@ -7,6 +7,8 @@ export const POINT_CODE_NAMES = { electricity: 'POD', gas: 'PDR' } as const sati
 	string
 >;
 
+const addressCollator = new Intl.Collator('it', { numeric: true });
+
 /** The account's supplies at one address. */
 export type Site = {
 	id: string;
@@ -74,7 +76,8 @@ export function groupSites(supplies: readonly Supply[]): Site[] {
 	}
 	return [...sitesById.values()].sort(
 		(first, second) =>
-			Number(second.isActive) - Number(first.isActive) || first.id.localeCompare(second.id)
+			Number(second.isActive) - Number(first.isActive) ||
+			addressCollator.compare(first.id, second.id)
 	);
 }
 

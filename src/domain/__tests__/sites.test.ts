@@ -59,3 +59,12 @@ test.each([
 
 	expect(searchSites(sites, query).map((site) => site.address)).toEqual(expectedAddresses);
 });
+
+test('house numbers sort by value', () => {
+	const sites = groupSites([
+		buildSupply({ address: 'Via Roma 10' }),
+		buildSupply({ address: 'Via Roma 2' }),
+	]);
+
+	expect(sites.map((site) => site.address)).toEqual(['Via Roma 2', 'Via Roma 10']);
+});
