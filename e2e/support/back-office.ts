@@ -116,6 +116,18 @@ export function createBackOffice(request: APIRequestContext) {
 		);
 	}
 
+	async function createMessage({ customerCode }: { customerCode: string }, overrides: Row = {}) {
+		const message = {
+			customerCode,
+			reference: `notice-${createDigits(9)}`,
+			title: 'Planned maintenance',
+			body: 'Power will be off from 09:00 to 11:00 while the local grid is upgraded.',
+			...overrides,
+		};
+		await publish('messages', [message]);
+		return message;
+	}
+
 	/** Creates a customer with a login whose address is the contact e-mail and whose password is `PASSWORD`. */
 	async function createRegisteredCustomer(overrides: Row = {}) {
 		const customer = await createCustomer(overrides);
@@ -136,5 +148,6 @@ export function createBackOffice(request: APIRequestContext) {
 		createBill,
 		uploadBillPdf,
 		createReadings,
+		createMessage,
 	};
 }
