@@ -1,5 +1,6 @@
 """Connections to PostgreSQL."""
 
+import asyncio
 from collections.abc import AsyncIterator, Callable, Mapping, Sequence
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from dataclasses import dataclass
@@ -71,10 +72,24 @@ async def connect_database(database_url: str) -> AsyncIterator[Database]:
     read_engine = create_engine(
         database_url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
     )
+    # The pool is not fair: a newcomer can take a returned connection before the waiter that was
+    # woken for it, which then queues last and can time out. A semaphore is first in, first out.
+    read_slots = asyncio.Semaphore(POOL_SIZE)
+
+    @asynccontextmanager
+    async def open_read_connection() -> AsyncIterator[AsyncConnection]:
+        async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+            await read_slots.acquire()
+        try:
+            async with read_engine.connect() as connection:
+                yield connection
+        finally:
+            read_slots.release()
+
     try:
         yield Database(
             async_sessionmaker(write_engine, class_=AsyncSession, expire_on_commit=False),
-            read_engine.connect,
+            open_read_connection,
         )
     finally:
         await write_engine.dispose()
