@@ -1,9 +1,9 @@
 import re
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
 import anyio
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Path, Query, Response
 from fastapi.responses import FileResponse
 
 from favilla.auth.dependencies import CallerDep
@@ -27,10 +27,10 @@ async def list_bills(
     outstanding: Annotated[bool, Query(description="Only bills with an amount to pay")] = False,
     cursor: Cursor = None,
     limit: Limit = DEFAULT_LIMIT,
-) -> dict[str, Any]:
+) -> Response:
     """List the bills of all supplies, latest issue date first."""
     query = queries.OUTSTANDING_BILLS if outstanding else queries.ALL_BILLS
-    return await query.fetch_page(
+    return await query.fetch_response(
         database, cursor, limit, account_id=caller.account_id, today=get_today()
     )
 

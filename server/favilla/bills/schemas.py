@@ -3,7 +3,7 @@ from uuid import UUID
 
 from favilla.bills.models import BillLineKind, BillStatus
 from favilla.core.pagination import Page
-from favilla.core.schemas import RowSchema, Schema
+from favilla.core.schemas import Schema
 from favilla.readings.models import ReadingSource
 
 
@@ -12,7 +12,7 @@ class BillLine(Schema):
     amount_cents: int
 
 
-class Bill(RowSchema):
+class Bill(Schema):
     """An invoice, or a credit when the amount is negative. Its lines, if any, sum to the amount."""
 
     id: UUID

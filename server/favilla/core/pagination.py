@@ -5,11 +5,13 @@ from datetime import UTC, date, datetime
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
-from fastapi import Query
+from fastapi import Query, Response
 from pydantic import AwareDatetime, Field, TypeAdapter
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
 from sqlalchemy import Date, Integer, Select, bindparam, tuple_
 
-from favilla.core.database import Database
+from favilla.core.database import AnyRow, Database
 from favilla.core.errors import FieldCode, FieldError
 from favilla.core.schemas import Schema
 
@@ -43,6 +45,7 @@ class PagedQuery:
     def __init__(self, statement: Select[*tuple[Any, ...]], sort_by: str) -> None:
         columns = statement.selected_columns
         sort_column, id_column = columns[sort_by], columns["id"]
+        self._keys = list(map(to_camel, columns.keys()))
         self._sort_by = sort_by
         self._key_adapter = _DATE_KEY if isinstance(sort_column.type, Date) else _INSTANT_KEY
         self._first_page = statement.order_by(sort_column.desc(), id_column.desc()).limit(
@@ -59,19 +62,26 @@ class PagedQuery:
     async def fetch_page(
         self, database: Database, cursor: str | None, limit: int, **parameters: object
     ) -> dict[str, Any]:
-        """Return the fields of a `Page`. `parameters` are the statement's bind parameters."""
+        """Return a `Page` with camelCase keys. `parameters` are the statement's bind parameters."""
         statement = self._first_page
         if cursor:
             statement = self._next_page
             parameters["cursor_value"], parameters["cursor_id"] = self._decode_cursor(cursor)
         rows = await database.fetch_all(statement, parameters | {"row_limit": limit + 1})
-        names = rows[0]._fields if rows else ()
-        items = [dict(zip(names, row, strict=True)) for row in rows[:limit]]
-        next_cursor = self._encode_cursor(items[-1]) if len(rows) > limit else None
-        return {"items": items, "next_cursor": next_cursor}
+        return {
+            "items": [dict(zip(self._keys, row, strict=True)) for row in rows[:limit]],
+            "nextCursor": self._encode_cursor(rows[limit - 1]) if len(rows) > limit else None,
+        }
 
-    def _encode_cursor(self, item: dict[str, Any]) -> str:
-        key = (item[self._sort_by], item["id"])
+    async def fetch_response(
+        self, database: Database, cursor: str | None, limit: int, **parameters: object
+    ) -> Response:
+        """Serialize the page directly. Its typed columns need no pass through response models."""
+        page = await self.fetch_page(database, cursor, limit, **parameters)
+        return Response(to_json(page), media_type="application/json")
+
+    def _encode_cursor(self, row: AnyRow) -> str:
+        key = (getattr(row, self._sort_by), row.id)
         return urlsafe_b64encode(self._key_adapter.dump_json(key)).decode()
 
     def _decode_cursor(self, cursor: str) -> tuple[date, UUID]:

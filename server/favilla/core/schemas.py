@@ -11,9 +11,3 @@ class Schema(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
-
-
-class RowSchema(Schema):
-    """A response built from a database row, which spares each field a failed camelCase lookup."""
-
-    model_config = ConfigDict(validate_by_alias=False)

@@ -9,7 +9,17 @@ from uuid import uuid4
 
 from pydantic import BaseModel
 from pydantic.alias_generators import to_snake
-from sqlalchemy import Column, Enum, Select, SQLColumnExpression, func, select
+from sqlalchemy import (
+    Column,
+    Double,
+    Enum,
+    Numeric,
+    Select,
+    SQLColumnExpression,
+    cast,
+    func,
+    select,
+)
 from sqlalchemy.orm import declared_attr
 from sqlalchemy.sql.base import ReadOnlyColumnCollection
 from sqlmodel import Field, SQLModel
@@ -68,11 +78,12 @@ def get_columns(table: type[Table]) -> ReadOnlyColumnCollection[str, Column[Any]
 def select_fields(
     table: type[Table], schema: type[BaseModel], **expressions: SQLColumnExpression[Any]
 ) -> Select[*tuple[Any, ...]]:
-    """Select the fields of `schema` as plain columns: from `expressions`, or else from `table`."""
-    columns = get_columns(table)
-    return select(
-        *(
-            expressions[name].label(name) if name in expressions else columns[name]
-            for name in schema.model_fields
-        )
-    )
+    """Select the fields of `schema` as plain columns: from `expressions`, or else from `table`.
+
+    A decimal column is read as a float, which serializes to a JSON number.
+    """
+    columns = {
+        name: cast(column, Double) if isinstance(column.type, Numeric) else column
+        for name, column in get_columns(table).items()
+    }
+    return select(*((columns | expressions)[name].label(name) for name in schema.model_fields))

@@ -1,7 +1,7 @@
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Response
 from sqlalchemy import bindparam
 from sqlmodel import col, func, update
 
@@ -28,9 +28,9 @@ _MESSAGES = PagedQuery(
 @router.get("/messages", response_model=schemas.MessagePage)
 async def list_messages(
     caller: CallerDep, database: DatabaseDep, cursor: Cursor = None, limit: Limit = DEFAULT_LIMIT
-) -> dict[str, Any]:
+) -> Response:
     """List messages, newest first."""
-    return await _MESSAGES.fetch_page(database, cursor, limit, account_id=caller.account_id)
+    return await _MESSAGES.fetch_response(database, cursor, limit, account_id=caller.account_id)
 
 
 @router.patch("/messages/{messageId}/read", status_code=204, responses=document_errors(404))

@@ -2,11 +2,11 @@ from datetime import datetime
 from uuid import UUID
 
 from favilla.core.pagination import Page
-from favilla.core.schemas import RowSchema
+from favilla.core.schemas import Schema
 from favilla.messages.models import MessageCategory
 
 
-class Message(RowSchema):
+class Message(Schema):
     id: UUID
     category: MessageCategory
     title: str

@@ -1,8 +1,8 @@
 from datetime import date
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 from sqlalchemy import bindparam, case
 from sqlmodel import col
 
@@ -44,14 +44,14 @@ async def list_readings(
     to_date: Annotated[date | None, Query(alias="to")] = None,
     cursor: Cursor = None,
     limit: Limit = DEFAULT_LIMIT,
-) -> dict[str, Any]:
+) -> Response:
     """List readings, latest month first, from the month of `from` to the month of `to`."""
     query = _ACCOUNT_READINGS
     if supply_id:
         query = _SUPPLY_READINGS
         async with database.open_session() as session:
             await get_own_supply(session, caller.account_id, supply_id)
-    return await query.fetch_page(
+    return await query.fetch_response(
         database,
         cursor,
         limit,

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from favilla.core.pagination import Page
-from favilla.core.schemas import RowSchema
+from favilla.core.schemas import Schema
 from favilla.readings.models import ReadingSource
 
 
@@ -12,7 +12,7 @@ class Unit(StrEnum):
     SM3 = "Sm3"
 
 
-class Reading(RowSchema):
+class Reading(Schema):
     """One month of one supply. It is partial when its coverage ends before the month does."""
 
     id: UUID

@@ -1,7 +1,7 @@
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Response
 from sqlalchemy import bindparam
 from sqlmodel import col
 
@@ -30,9 +30,11 @@ _SELF_READINGS = PagedQuery(
 @router.get("/self-readings", response_model=schemas.SelfReadingPage)
 async def list_self_readings(
     caller: CallerDep, database: DatabaseDep, cursor: Cursor = None, limit: Limit = DEFAULT_LIMIT
-) -> dict[str, Any]:
+) -> Response:
     """List the self readings of all supplies, newest first."""
-    return await _SELF_READINGS.fetch_page(database, cursor, limit, account_id=caller.account_id)
+    return await _SELF_READINGS.fetch_response(
+        database, cursor, limit, account_id=caller.account_id
+    )
 
 
 @router.put("/supplies/{supplyId}/self-reading", responses=document_errors(404, 409))

@@ -1,6 +1,4 @@
-from typing import Any
-
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 from sqlalchemy import bindparam
 from sqlmodel import col
 
@@ -23,6 +21,6 @@ _SUPPLIES = PagedQuery(
 @router.get("/supplies", response_model=schemas.SupplyPage)
 async def list_supplies(
     caller: CallerDep, database: DatabaseDep, cursor: Cursor = None, limit: Limit = DEFAULT_LIMIT
-) -> dict[str, Any]:
+) -> Response:
     """List active and closed supplies, latest start date first."""
-    return await _SUPPLIES.fetch_page(database, cursor, limit, account_id=caller.account_id)
+    return await _SUPPLIES.fetch_response(database, cursor, limit, account_id=caller.account_id)

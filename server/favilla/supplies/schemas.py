@@ -2,11 +2,11 @@ from datetime import date
 from uuid import UUID
 
 from favilla.core.pagination import Page
-from favilla.core.schemas import RowSchema
+from favilla.core.schemas import Schema
 from favilla.supplies.models import Commodity, SupplyStatus
 
 
-class Supply(RowSchema):
+class Supply(Schema):
     """It needs self readings when it has a window, whose two dates are inclusive."""
 
     id: UUID

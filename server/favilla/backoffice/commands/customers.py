@@ -76,7 +76,7 @@ def _print_queue(query: PagedQuery, item_schema: type[Schema]) -> None:
             page = await query.fetch_page(backends.database, cursor, MAX_LIMIT)
             for item in page["items"]:
                 print_line(item_schema.model_validate(item).model_dump_json(by_alias=True))
-            if not (cursor := page["next_cursor"]):
+            if not (cursor := page["nextCursor"]):
                 return
 
     run_operation(print_pages)
