@@ -17,7 +17,12 @@ export async function fillFields(valuesByLabel: Record<string, string>) {
 	await advanceTime();
 }
 
-export async function selectTab(name: string) {
+export async function selectTab(name: string | RegExp) {
 	await userEvent.press(screen.getByRole('tab', { name }));
+	await advanceTime();
+}
+
+export async function selectRadio(name: string | RegExp) {
+	await userEvent.press(screen.getByRole('radio', { name }));
 	await advanceTime();
 }

@@ -1,18 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { addMonths, getMonthEnd } from '@/src/domain/calendar';
 
 import { buildBill, buildReading } from '../factories';
-import { advanceTime, renderApp } from '../render-app';
+import { selectTab } from '../interactions';
+import { renderApp } from '../render-app';
 import { buildMonthlyReadings, skipMonths } from '../series';
 
 function renderConsumption(fixtures) {
 	return renderApp({ url: '/consumption', readings: [buildReading()], ...fixtures });
-}
-
-async function switchToEuros() {
-	await fireEvent.press(screen.getByRole('tab', { name: 'Euro' }));
-	await advanceTime();
 }
 
 /** 600 paid bills of €1, 100 for each month back from December 2026. The newest 500 are synced. */
@@ -38,7 +34,7 @@ describe('euros', () => {
 			],
 		});
 
-		await switchToEuros();
+		await selectTab('Euro');
 
 		expect(screen.getByLabelText('December 2026: €20.00, Partly billed')).toBeOnTheScreen();
 		expect(screen.getByText('Average €60.00')).toBeOnTheScreen();
@@ -59,7 +55,7 @@ describe('euros', () => {
 	test('the cost chart fetches the bills beyond the synced ones', async () => {
 		await renderConsumption({ bills: buildLongBillHistory() });
 
-		await switchToEuros();
+		await selectTab('Euro');
 
 		expect(screen.getByLabelText('July 2026: €100.00')).toBeOnTheScreen();
 	});
@@ -69,7 +65,7 @@ describe('euros', () => {
 		app.api.onEveryRequest().networkError();
 		await app.relaunch({ url: '/consumption' });
 
-		await switchToEuros();
+		await selectTab('Euro');
 
 		expect(screen.getByLabelText('August 2026: No cost data')).toBeOnTheScreen();
 		expect(screen.getByText('Costs up to August 2026 need a connection.')).toBeOnTheScreen();

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildReading, buildSupply } from '../factories';
+import { pressButton, selectRadio, selectTab } from '../interactions';
 import { advanceTime, renderApp } from '../render-app';
 
 const ELECTRICITY = buildSupply({ id: 'electricity' });
@@ -31,11 +32,6 @@ function getSelectedBar() {
 	return screen.getByRole('radio', { checked: true });
 }
 
-async function press(role, name) {
-	await fireEvent.press(screen.getByRole(role, { name }));
-	await advanceTime();
-}
-
 async function openLink(url) {
 	await act(() => router.navigate(url));
 	await advanceTime();
@@ -44,17 +40,17 @@ async function openLink(url) {
 test('the gas tab shows the gas series in Sm3', async () => {
 	await renderSupplies([GAS, ELECTRICITY]);
 
-	await press('tab', 'Gas · Sm3');
+	await selectTab('Gas · Sm3');
 
 	expect(getSelectedBar()).toHaveAccessibleName('December 2026: 138 Sm3');
 });
 
 test('the commodity stays selected after a visit to another tab', async () => {
 	await renderSupplies([GAS, ELECTRICITY]);
-	await press('tab', 'Gas · Sm3');
+	await selectTab('Gas · Sm3');
 
-	await press('tab', 'Profile');
-	await press('tab', 'Consumption');
+	await selectTab('Profile');
+	await selectTab('Consumption');
 
 	expect(screen.getByRole('tab', { name: 'Gas · Sm3' })).toBeSelected();
 });
@@ -68,8 +64,8 @@ test('an account with a closed and an active supply opens on the active one', as
 test('the history of a closed supply stays reachable', async () => {
 	await renderSupplies([CLOSED, ELECTRICITY]);
 
-	await press('button', /^Supply:/);
-	await press('radio', /Closed on 30 Jun 2025/);
+	await pressButton(/^Supply:/);
+	await selectRadio(/Closed on 30 Jun 2025/);
 
 	expect(getSelectedBar()).toHaveAccessibleName('June 2025: 77 kWh');
 });
@@ -78,8 +74,8 @@ test('two electricity supplies at one address are separate series', async () => 
 	await renderSupplies([ELECTRICITY, GARAGE]);
 	expect(getSelectedBar()).toHaveAccessibleName('December 2026: 199 kWh');
 
-	await press('button', 'Supply: POD IT001E00000101 · 1 of 2');
-	await press('radio', /IT001E00000202/);
+	await pressButton('Supply: POD IT001E00000101 · 1 of 2');
+	await selectRadio(/IT001E00000202/);
 
 	expect(getSelectedBar()).toHaveAccessibleName('December 2026: 12 kWh');
 });
@@ -102,16 +98,16 @@ test('the supplyId param applies to a tab that is already mounted', async () => 
 test('the site switcher supersedes the supplyId param', async () => {
 	await renderSupplies([ELECTRICITY, SHOP], '/consumption?supplyId=shop');
 
-	await press('button', /^Address:/);
-	await press('radio', /Via Garibaldi 12/);
+	await pressButton(/^Address:/);
+	await selectRadio(/Via Garibaldi 12/);
 
 	expect(getSelectedBar()).toHaveAccessibleName('December 2026: 199 kWh');
 });
 
 test('the same link applies again after a change of site', async () => {
 	await renderSupplies([ELECTRICITY, SHOP], '/consumption?supplyId=shop');
-	await press('button', /^Address:/);
-	await press('radio', /Via Garibaldi 12/);
+	await pressButton(/^Address:/);
+	await selectRadio(/Via Garibaldi 12/);
 
 	await openLink('/consumption?supplyId=shop');
 

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 
 import { buildReading } from '../factories';
 import { routes } from '../fake-api';
+import { pressButton, selectRadio, selectTab } from '../interactions';
 import { advanceTime, renderApp } from '../render-app';
 import { buildMonthlyReadings, skipMonths } from '../series';
 
@@ -18,10 +19,6 @@ function listBarLabels() {
 
 function getSelectedBar() {
 	return screen.getByRole('radio', { checked: true });
-}
-
-async function press(role, name) {
-	await fireEvent.press(screen.getByRole(role, { name }));
 }
 
 describe('chart', () => {
@@ -74,7 +71,7 @@ describe('chart', () => {
 	test('a tap on a bar selects its month', async () => {
 		await renderConsumption('2026-10-01', [100, 150, 120]);
 
-		await press('radio', /^November/);
+		await selectRadio(/^November/);
 
 		expect(screen.getByText('+50.0%')).toBeOnTheScreen();
 	});
@@ -83,8 +80,8 @@ describe('chart', () => {
 		await renderConsumption('2026-11-01', [150, 120]);
 		selectionAsync.mockClear();
 
-		await press('radio', /^November/);
-		await press('radio', /^November/);
+		await selectRadio(/^November/);
+		await selectRadio(/^November/);
 
 		expect(selectionAsync).toHaveBeenCalledTimes(1);
 	});
@@ -96,7 +93,7 @@ describe('range', () => {
 	test('12 months average the whole year', async () => {
 		await renderConsumption('2026-01-01', YEAR_2026);
 
-		await press('tab', '12 mo');
+		await selectTab('12 mo');
 
 		expect(screen.getByText('Average 150 kWh')).toBeOnTheScreen();
 	});
@@ -104,7 +101,7 @@ describe('range', () => {
 	test('paging back selects the latest month of the earlier page', async () => {
 		await renderConsumption('2026-01-01', YEAR_2026);
 
-		await press('button', 'Earlier months');
+		await pressButton('Earlier months');
 
 		expect(getSelectedBar()).toHaveAccessibleName('June 2026: 200 kWh');
 	});
@@ -112,17 +109,17 @@ describe('range', () => {
 	test('paging stops at the first reading', async () => {
 		await renderConsumption('2026-01-01', YEAR_2026);
 
-		await press('button', 'Earlier months');
+		await pressButton('Earlier months');
 
 		expect(screen.getByRole('button', { name: 'Earlier months' })).toBeDisabled();
 	});
 
 	test('a shorter range keeps the selected month on screen', async () => {
 		await renderConsumption('2026-01-01', YEAR_2026);
-		await press('tab', '12 mo');
-		await press('radio', /^February/);
+		await selectTab('12 mo');
+		await selectRadio(/^February/);
 
-		await press('tab', '6 mo');
+		await selectTab('6 mo');
 
 		expect(getSelectedBar()).toHaveAccessibleName('February 2026: 200 kWh');
 	});
@@ -156,7 +153,7 @@ describe('savings and feedback', () => {
 			{ quantity: 60, coverageEndDate: '2027-01-09' },
 		]);
 
-		await press('radio', /^January 2027/);
+		await selectRadio(/^January 2027/);
 
 		expect(screen.getByText('Reading up to 9 Jan')).toBeOnTheScreen();
 		expect(screen.queryByText('Good, usage down')).not.toBeOnTheScreen();
@@ -173,7 +170,7 @@ describe('savings and feedback', () => {
 describe('two-month picker', () => {
 	async function openPicker() {
 		await renderConsumption('2025-03-01', [300, ...skipMonths(8), 231, ...skipMonths(11), 199]);
-		await press('button', 'Compare any two months');
+		await pressButton('Compare any two months');
 	}
 
 	test('it opens on the selected month and the year before', async () => {
@@ -185,9 +182,9 @@ describe('two-month picker', () => {
 	test('both months can be changed, across years', async () => {
 		await openPicker();
 
-		await press('tab', /^Month/);
-		await press('button', 'Previous year');
-		await press('radio', 'March 2025');
+		await selectTab(/^Month/);
+		await pressButton('Previous year');
+		await selectRadio('March 2025');
 
 		expect(screen.getByText('69 kWh more than in December 2025')).toBeOnTheScreen();
 	});
@@ -221,8 +218,7 @@ describe('states', () => {
 		await advanceTime(10_000);
 		app.api.serveFixtures();
 
-		await press('button', 'Try again');
-		await advanceTime();
+		await pressButton('Try again');
 
 		expect(screen.getByText('Average 199 kWh')).toBeOnTheScreen();
 	});

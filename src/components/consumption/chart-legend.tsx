@@ -71,8 +71,8 @@ export function ChartLegend({ bars, average, unit, commodity, receivedAt }: Char
 	const variants = bars.map((bar) => getBarVariant(bar.entry));
 
 	return (
-		<View className="gap-1.5 pt-1">
-			<View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1.5">
+		<View className="gap-1.5 pt-2">
+			<View className="flex-row flex-wrap-reverse justify-between gap-x-3 gap-y-1.5">
 				{average && (
 					<LegendItem
 						label={t('consumption.chart.average', { value: formatFigure(average) })}

@@ -12,7 +12,7 @@ export function ConsumptionSkeleton() {
 			<Card className="gap-3 p-4">
 				<SkeletonBlock className="h-3.5 w-28 rounded-full" />
 				<SkeletonBlock className="h-8 w-24 rounded-full" />
-				<View className="h-44 flex-row items-end gap-4">
+				<View className="h-[200px] flex-row items-end gap-4">
 					{BAR_HEIGHTS.map((height) => (
 						<SkeletonBlock key={height} className={`flex-1 rounded-md ${height}`} />
 					))}

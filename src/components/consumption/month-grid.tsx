@@ -65,7 +65,7 @@ export function MonthGrid({ label, selectableMonths, value, onChange }: MonthGri
 							onPress={() => selectMonth(month)}
 							className={clsx(
 								'min-h-11 w-1/4 items-center justify-center rounded-input active:opacity-70',
-								isSelected && 'bg-accent',
+								isSelected ? 'bg-accent' : 'bg-surface',
 								isDisabled && 'opacity-30'
 							)}
 						>

@@ -9,7 +9,7 @@ import { useSeriesWording } from '@/src/hooks/use-series-wording';
 import { capitalize } from '@/src/utils/formatters';
 
 /** A longer number would wrap on a narrow phone, and move the chart under a dragging finger. */
-const MAX_LARGE_NUMBER_LENGTH = 7;
+const MAX_LARGE_LENGTHS: Record<SeriesUnit, number> = { kWh: 6, Sm3: 6, EUR: 8 };
 
 type MonthReadoutProps = {
 	month: CalendarDate;
@@ -37,12 +37,18 @@ export function MonthReadout({ month, entry, unit, action }: MonthReadoutProps) 
 						{missingLabel}
 					</Text>
 				) : (
-					<Text variant={number.length > MAX_LARGE_NUMBER_LENGTH ? 'subtitle' : 'title'}>
-						{number}
+					<View accessible className="flex-row items-baseline gap-1">
+						<Text
+							variant={number.length > MAX_LARGE_LENGTHS[unit] ? 'subtitle' : 'title'}
+						>
+							{number}
+						</Text>
 						{unit !== 'EUR' && (
-							<Text color="muted" style={{ letterSpacing: 0 }}>{` ${unit}`}</Text>
+							<Text variant="caption" color="muted">
+								{unit}
+							</Text>
 						)}
-					</Text>
+					</View>
 				)}
 				{action}
 			</View>

@@ -19,34 +19,37 @@ function buildJanuaries(lastYear, thisYear, december = null) {
 }
 
 describe('average', () => {
-	const averageOf = (fixtures) =>
+	const calculateQuarterAverage = (fixtures) =>
 		calculateAverage(buildSeries('2026-11-01', fixtures), listMonths(JANUARY, 3));
 
 	test('a month of 0 counts', () => {
-		expect(averageOf([100, 0, 100]).value).toBeCloseTo(66.7, 1);
+		expect(calculateQuarterAverage([100, 0, 100]).value).toBeCloseTo(66.7, 1);
 	});
 
 	test('a missing month is skipped', () => {
-		expect(averageOf([100, null, 100])).toEqual({ value: 100, isEstimated: false });
+		expect(calculateQuarterAverage([100, null, 100])).toEqual({
+			value: 100,
+			isEstimated: false,
+		});
 	});
 
 	test('a partial month is skipped', () => {
-		expect(averageOf([100, 120, PARTIAL_JANUARY]).value).toBe(110);
+		expect(calculateQuarterAverage([100, 120, PARTIAL_JANUARY]).value).toBe(110);
 	});
 
 	test('an estimate counts and marks the result', () => {
-		expect(averageOf([100, { quantity: 120, source: 'estimated' }])).toEqual({
+		expect(calculateQuarterAverage([100, { quantity: 120, source: 'estimated' }])).toEqual({
 			value: 110,
 			isEstimated: true,
 		});
 	});
 
 	test('a month outside the range is ignored', () => {
-		expect(averageOf([100, 100, 100, 900]).value).toBe(100);
+		expect(calculateQuarterAverage([100, 100, 100, 900]).value).toBe(100);
 	});
 
 	test('a range with no complete month has none', () => {
-		expect(averageOf([null, null, PARTIAL_JANUARY])).toBeNull();
+		expect(calculateQuarterAverage([null, null, PARTIAL_JANUARY])).toBeNull();
 	});
 });
 

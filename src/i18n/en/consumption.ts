@@ -62,7 +62,7 @@ export const consumption = {
 	timeBands: {
 		title: 'Time bands',
 		f1: { name: 'F1 · Peak', hours: 'Mon–Fri 8–19' },
-		f2: { name: 'F2 · Mid-peak', hours: 'Mon–Fri 7–8 and 19–23, Sat 7–23' },
+		f2: { name: 'F2 · Mid-peak', hours: 'Mon–Fri 7–8 and 19–23\nSaturday 7–23' },
 		f3: { name: 'F3 · Off-peak', hours: 'Nights, Sundays and holidays' },
 		explanation:
 			'Your meter records when you use electricity. If your tariff has a price for each band, run appliances in the cheapest one.',

@@ -70,7 +70,7 @@ export const consumption: typeof en.consumption = {
 		f1: { name: 'F1 · Ore di punta', hours: 'Lun–ven 8–19' },
 		f2: {
 			name: 'F2 · Ore intermedie',
-			hours: 'Lun–ven 7–8 e 19–23, sab 7–23',
+			hours: 'Lun–ven 7–8 e 19–23\nSabato 7–23',
 		},
 		f3: { name: 'F3 · Fuori punta', hours: 'Notte, domenica e festivi' },
 		explanation:
