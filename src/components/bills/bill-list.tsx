@@ -12,6 +12,9 @@ import { useFormatters } from '@/src/hooks/use-language';
 
 import { BillRow } from './bill-row';
 
+/** Half of the default: a filter change renders every row within this distance of the viewport. */
+const DRAW_DISTANCE = 125;
+
 type ListItem =
 	| { type: 'header'; key: string; section: BillSection }
 	| { type: 'bill'; key: string; entry: BillWithSupply; isFirst: boolean; isLast: boolean };
@@ -79,6 +82,7 @@ export function BillList({
 			data={sections.flatMap(flattenSection)}
 			renderItem={renderItem}
 			keyExtractor={(item) => item.key}
+			drawDistance={DRAW_DISTANCE}
 			getItemType={(item) => item.type}
 			maintainVisibleContentPosition={{ disabled: true }}
 			refreshControl={<PullToRefresh />}

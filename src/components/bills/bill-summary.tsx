@@ -6,15 +6,14 @@ import { Text } from '@/src/components/ui/text';
 import type { BillWithSupply } from '@/src/domain/bill-filters';
 import { getDisplayStatus, isPastDue } from '@/src/domain/bill-status';
 import { useBillWording } from '@/src/hooks/use-bill-wording';
-import { useFormatters } from '@/src/hooks/use-language';
 import { useToday } from '@/src/hooks/use-today';
 
+import { BillAmount } from './bill-amount';
 import { BillStatusBadge } from './bill-status-badge';
 
 /** Answers how much, by when, and whether it is paid. */
 export function BillSummary({ bill, supply }: BillWithSupply) {
 	const { t } = useTranslation();
-	const { formatMoney } = useFormatters();
 	const today = useToday();
 	const { period, paymentLine, remainderLine } = useBillWording(bill);
 	const status = getDisplayStatus(bill, today);
@@ -25,14 +24,7 @@ export function BillSummary({ bill, supply }: BillWithSupply) {
 			<Text variant="caption" color="muted" className="mt-2 text-center">
 				{t(`common.commodity.${supply.commodity}`)} · {period}
 			</Text>
-			<Text
-				variant="amount"
-				color={status === 'overdue' ? 'danger' : 'text'}
-				numberOfLines={1}
-				adjustsFontSizeToFit
-			>
-				{formatMoney(bill.amountCents)}
-			</Text>
+			<BillAmount cents={bill.amountCents} color={status === 'overdue' ? 'danger' : 'text'} />
 			{remainderLine !== null && (
 				<Text weight="semibold" className="mb-2 text-center">
 					{remainderLine}

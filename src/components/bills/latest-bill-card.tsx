@@ -17,11 +17,12 @@ import { useFormatters } from '@/src/hooks/use-language';
 import { useToday } from '@/src/hooks/use-today';
 import { BRAND_GRADIENT } from '@/src/theme/brand';
 
+import { BillAmount } from './bill-amount';
 import { BillStatusBadge } from './bill-status-badge';
 
 export function LatestBillCard({ bill, supply }: { bill: Bill; supply: Supply }) {
 	const { t } = useTranslation();
-	const { formatMoney, formatQuantity } = useFormatters();
+	const { formatQuantity } = useFormatters();
 	const today = useToday();
 	const { period, paymentLine, remainderLine } = useBillWording(bill);
 	const consumption = `${formatQuantity(bill.consumptionQty)} ${UNITS[supply.commodity]}`;
@@ -36,9 +37,7 @@ export function LatestBillCard({ bill, supply }: { bill: Bill; supply: Supply })
 						</Text>
 						<BillStatusBadge status={getDisplayStatus(bill, today)} />
 					</View>
-					<Text variant="amount" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
-						{formatMoney(bill.amountCents)}
-					</Text>
+					<BillAmount cents={bill.amountCents} color="onBrand" />
 					{remainderLine !== null && (
 						<Text weight="semibold" color="onBrand">
 							{remainderLine}
