@@ -5,7 +5,7 @@ import type { Bill } from '@/src/api/generated';
 import { isOutstanding } from './bill-status';
 import { addDays } from './calendar';
 
-export const REMINDER_LEAD_DAYS = 3;
+const REMINDER_LEAD_DAYS = 3;
 const REMINDER_TIME = '09:00';
 
 /** iOS keeps the 64 soonest local notifications of an app and drops the others without an error. */

@@ -55,7 +55,9 @@ export function useReminders(): Reminders {
 
 /** After each sync, cancels the reminders of paid bills and moves those whose due date changed. */
 export function useReminderReconciliation(): void {
-	const { data, dataUpdatedAt } = useBills();
+	const { data, dataUpdatedAt, isFetchedAfterMount, isSuccess } = useBills();
+	// Restored bills can be older than a reminder, whose bill would then look deleted.
+	const syncedBills = isFetchedAfterMount && isSuccess ? data.items : null;
 	const { scheduleReminder, cancelReminder } = useReminders();
 
 	const reconcileReminders = useEffectEvent(async (bills: Bill[]) => {
@@ -69,6 +71,6 @@ export function useReminderReconciliation(): void {
 	});
 
 	useEffect(() => {
-		if (data) reconcileReminders(data.items).catch(console.warn);
-	}, [data, dataUpdatedAt]);
+		if (syncedBills) reconcileReminders(syncedBills).catch(console.warn);
+	}, [syncedBills, dataUpdatedAt]);
 }

@@ -87,7 +87,7 @@ test('the switch is disabled and says why when 09:00 passes with the screen open
 	await advanceTime(20_000);
 
 	expect(getSwitch()).toBeDisabled();
-	expect(screen.getByText(/^Too late/)).toBeOnTheScreen();
+	expect(screen.getByText('The due date is too close for a reminder')).toBeOnTheScreen();
 });
 
 test('a 65th reminder is refused with the reason', async () => {
@@ -152,6 +152,18 @@ test('a sync moves the reminder of a bill whose due date changed', async () => {
 	await app.relaunch();
 
 	expect(app.listScheduled()).toMatchObject([{ fireAt: new Date('2027-02-07T14:00:00Z') }]);
+});
+
+test('an offline launch keeps the reminder of a bill that is newer than the cache', async () => {
+	const app = await renderWithReminder({
+		bills: [],
+		prepare: ({ api }) => api.mock.onGet(/\/bills\/bill$/).reply(200, bill),
+	});
+	app.api.onEveryRequest().networkError();
+
+	await app.relaunch();
+
+	expect(app.listScheduled()).toHaveLength(1);
 });
 
 test('sign-out cancels the reminders', async () => {

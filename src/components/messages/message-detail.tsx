@@ -7,6 +7,7 @@ import { Button } from '@/src/components/ui/button';
 import { Card } from '@/src/components/ui/card';
 import { IconCircle } from '@/src/components/ui/icon';
 import { Text } from '@/src/components/ui/text';
+import { getRomeDate } from '@/src/domain/calendar';
 import type { InboxMessage } from '@/src/domain/messages';
 import { useFormatters } from '@/src/hooks/use-language';
 import { openConsumption } from '@/src/hooks/use-notification-handlers';
@@ -21,6 +22,8 @@ export function MessageDetail({ message }: { message: InboxMessage }) {
 	const { formatInstant } = useFormatters();
 	const today = useToday();
 	const { id, category, billId } = message;
+	const sentAt = new Date(message.sentAt);
+	const sentTime = formatInstant(sentAt, today);
 
 	// Once per message: reacting to `isRead` would loop on a message that the server leaves unread.
 	const markReadIfUnread = useEffectEvent((messageId: string) => {
@@ -30,13 +33,16 @@ export function MessageDetail({ message }: { message: InboxMessage }) {
 
 	return (
 		<>
-			<Card className="gap-4 p-5">
+			{/* Focusable, so that a keyboard can scroll a long message that has no button. */}
+			<Card tabIndex={0} className="gap-4 p-5">
 				<View className="flex-row items-center gap-3">
 					<IconCircle {...CATEGORY_STYLES[category]} />
 					<View className="flex-1">
 						<Text weight="medium">{t(`messages.categories.${category}`)}</Text>
 						<Text variant="caption" color="muted">
-							{formatInstant(new Date(message.sentAt), today)}
+							{getRomeDate(sentAt) === today
+								? t('messages.sentToday', { time: sentTime })
+								: sentTime}
 						</Text>
 					</View>
 				</View>

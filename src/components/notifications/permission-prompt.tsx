@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/src/components/ui/button';
-import { IconCircle } from '@/src/components/ui/icon';
+import { Icon } from '@/src/components/ui/icon';
 import { Text } from '@/src/components/ui/text';
 import { useNotificationPermission } from '@/src/hooks/use-notification-permission';
 import { usePreferencesStore } from '@/src/store/preferences-store';
@@ -26,9 +26,9 @@ export function PermissionPrompt() {
 	if (hasAnswered || permission !== 'undetermined') return null;
 
 	return (
-		<View className="border-t border-border bg-surface px-4 pt-3">
+		<View className="border-t border-border bg-accent-soft px-4 pt-3">
 			<View className="flex-row gap-3">
-				<IconCircle icon={BellRing} />
+				<Icon icon={BellRing} color="accent" size={22} />
 				<View className="flex-1">
 					<Text weight="semibold">{t('notifications.prompt.title')}</Text>
 					<Text variant="caption" color="muted">

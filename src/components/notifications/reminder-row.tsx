@@ -8,7 +8,7 @@ import { IconCircle } from '@/src/components/ui/icon';
 import { SwitchRow } from '@/src/components/ui/switch-row';
 import { isOutstanding } from '@/src/domain/bill-status';
 import { getLocalDate } from '@/src/domain/calendar';
-import { getReminderTime, MAX_REMINDER_COUNT, REMINDER_LEAD_DAYS } from '@/src/domain/reminders';
+import { getReminderTime, MAX_REMINDER_COUNT } from '@/src/domain/reminders';
 import { useFormatters } from '@/src/hooks/use-language';
 import { useNotificationPermission } from '@/src/hooks/use-notification-permission';
 import { useReminders } from '@/src/hooks/use-reminders';
@@ -44,7 +44,7 @@ export function ReminderRow({ bill }: { bill: Bill }) {
 		if (hasPassed) {
 			return bill.dueDate < today
 				? t('notifications.reminder.pastDue')
-				: t('notifications.reminder.tooLate', { dayCount: REMINDER_LEAD_DAYS });
+				: t('notifications.reminder.tooLate');
 		}
 		if (isAtLimit) return t('notifications.reminder.limit', { limit: MAX_REMINDER_COUNT });
 		return t('notifications.reminder.firesAt', {

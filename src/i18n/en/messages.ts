@@ -4,6 +4,7 @@ export const messages = {
 	markAllRead: 'Mark all read',
 	allRead: 'All messages marked as read',
 	detailTitle: 'Message',
+	sentToday: 'Today, {{time}}',
 	categories: {
 		new_bill: 'New bill',
 		consumption: 'Consumption update',

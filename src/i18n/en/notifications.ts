@@ -21,7 +21,7 @@ export const notifications = {
 	reminder: {
 		title: 'Remind me',
 		firesAt: '{{date}} at 09:00',
-		tooLate: 'Too late: reminders arrive {{dayCount}} days before the due date',
+		tooLate: 'The due date is too close for a reminder',
 		pastDue: 'The due date has passed',
 		limit: 'You already have {{limit}} reminders. Turn one off first.',
 		failed: 'The reminder could not be changed. Try again.',

@@ -6,6 +6,7 @@ export const messages: typeof en.messages = {
 	markAllRead: 'Segna come letti',
 	allRead: 'Tutti i messaggi sono segnati come letti',
 	detailTitle: 'Messaggio',
+	sentToday: 'Oggi, {{time}}',
 	categories: {
 		new_bill: 'Nuova bolletta',
 		consumption: 'Aggiornamento sui consumi',

@@ -23,7 +23,7 @@ export const notifications: typeof en.notifications = {
 	reminder: {
 		title: 'Ricordamelo',
 		firesAt: '{{date}} alle 09:00',
-		tooLate: 'Troppo tardi: il promemoria arriva {{dayCount}} giorni prima della scadenza',
+		tooLate: 'La scadenza è troppo vicina per un promemoria',
 		pastDue: 'La scadenza è già passata',
 		limit: 'Hai già {{limit}} promemoria. Disattivane prima uno.',
 		failed: 'Non è stato possibile modificare il promemoria. Riprova.',
