@@ -38,6 +38,11 @@ div:has(> input[role='switch']:checked) > div:nth-child(2) {
 	touch-action: pan-y !important;
 }
 
+/* On a phone, a multiline field grows with its text. */
+textarea {
+	field-sizing: content;
+}
+
 /* Stands in for the system's notification banners. */
 #notification-banners {
 	position: fixed;

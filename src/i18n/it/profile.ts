@@ -60,10 +60,10 @@ export const profile: typeof en.profile = {
 		action: 'Richiedi la cancellazione dei dati',
 		title: 'Vuoi cancellare i tuoi dati?',
 		message:
-			'Cancelleremo le credenziali, i messaggi, le preferenze di notifica e tutto ciò che hai inserito nell’app. L’operazione è definitiva.',
-		keptTitle: 'Cosa dobbiamo conservare',
+			'Cancelleremo in modo definitivo credenziali, messaggi, preferenze e tutto ciò che hai inserito nell’app.',
+		keptTitle: 'Cosa conserviamo',
 		keptMessage:
-			'Per legge conserviamo le bollette e i dati di fatturazione. Le forniture proseguono e le bollette non pagate restano dovute.',
+			'Bollette e dati di fatturazione, per obbligo di legge. Le forniture proseguono e gli importi non pagati restano dovuti.',
 		confirm: 'Invia la richiesta',
 		received: 'Richiesta ricevuta',
 		receivedMessage:
