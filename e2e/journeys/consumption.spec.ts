@@ -65,9 +65,11 @@ test('an actual reading replaces an estimate, even one sent again', async ({
 	await expect(marchBars).toHaveAccessibleName('March 2026: 120 kWh, estimated');
 
 	await backOffice.createReadings(supply, [{ month: MARCH, quantity: 95 }]);
-	await backOffice.createReadings(supply, [estimate]);
+	await backOffice.createReadings(supply, [estimate, { month: '2026-02-01', quantity: 80 }]);
 	await page.reload();
 
+	// February proves that the page shows the last request's data, and not its cache.
+	await expect(page.getByRole('radio', { name: 'February 2026: 80 kWh' })).toBeVisible();
 	await expect(marchBars).toHaveAccessibleName('March 2026: 95 kWh');
 });
 

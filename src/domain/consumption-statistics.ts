@@ -38,7 +38,7 @@ function convertToThousandths(value: number): number {
 	return Math.round(value * 1000);
 }
 
-export function sumValues(values: readonly number[]): number {
+function sumValues(values: readonly number[]): number {
 	return values.reduce((total, value) => total + convertToThousandths(value), 0) / 1000;
 }
 
