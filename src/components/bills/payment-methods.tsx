@@ -3,7 +3,8 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QrCodeImage from 'react-native-qrcode-svg';
+import { SvgXml } from 'react-native-svg';
+import { renderSVG } from 'uqr';
 
 import { RowGroup } from '@/src/components/ui/card';
 import { CopyRow } from '@/src/components/ui/copy-row';
@@ -21,8 +22,8 @@ import {
 import { useFormatters } from '@/src/hooks/use-language';
 
 const QR_CODE_SIZE = 208;
-/** Scanners need a blank margin of four modules. */
-const QR_CODE_QUIET_ZONE = 28;
+/** Scanners need a blank border of four modules. */
+const QR_CODE_OPTIONS = { ecc: 'M', border: 4 } as const;
 
 /** A row that opens a sheet with the same title. */
 function PaymentMethodRow({ children, ...row }: PropsWithChildren<RowProps>) {
@@ -67,10 +68,10 @@ export function PagopaRow({ notice }: { notice: PagopaNotice }) {
 				className="self-center overflow-hidden rounded-card border border-border"
 			>
 				{/* The default black on white stays in dark mode: many scanners read nothing else. */}
-				<QrCodeImage
-					value={encodePagopaNotice(notice)}
-					size={QR_CODE_SIZE}
-					quietZone={QR_CODE_QUIET_ZONE}
+				<SvgXml
+					xml={renderSVG(encodePagopaNotice(notice), QR_CODE_OPTIONS)}
+					width={QR_CODE_SIZE}
+					height={QR_CODE_SIZE}
 				/>
 			</View>
 			<Text variant="caption" color="muted" className="px-2 text-center">
