@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { advanceTime } from './render-app';
 
@@ -25,4 +26,18 @@ export async function selectTab(name: string | RegExp) {
 export async function selectRadio(name: string | RegExp) {
 	await userEvent.press(screen.getByRole('radio', { name }));
 	await advanceTime();
+}
+
+export async function setSwitch(label: string, isOn: boolean) {
+	await fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
+	await advanceTime();
+}
+
+/** Reads the native props, because `toBeChecked` does not recognize Android's switch. */
+export function getSwitchState(label: string) {
+	const { props } = screen.getByLabelText(label);
+
+	return Platform.OS === 'android'
+		? { isOn: props.on, isEnabled: props.enabled }
+		: { isOn: props.value, isEnabled: !props.disabled };
 }

@@ -1,20 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMessage } from '../factories';
 import { routes } from '../fake-api';
-import { pressButton } from '../interactions';
-import { advanceTime, renderApp, setAppState } from '../render-app';
+import { getSwitchState, pressButton, setSwitch } from '../interactions';
+import { renderApp, setAppState } from '../render-app';
 
 const HINT = 'Notifications are off on this phone';
-
-function getSwitch(name: string) {
-	return screen.getByRole('switch', { name });
-}
-
-async function turnOff(name: string) {
-	await fireEvent(getSwitch(name), 'valueChange', false);
-	await advanceTime();
-}
 
 function renderDenied(options = {}) {
 	return renderApp({
@@ -34,28 +25,28 @@ test.each([
 		.onPatch(routes.notificationPrefs)
 		.reply(({ data }) => [200, { ...app.api.fixtures.notificationPrefs, ...JSON.parse(data) }]);
 
-	await turnOff(name);
+	await setSwitch(name, false);
 
 	expect(app.api.mock.history.patch).toMatchObject([{ data: body }]);
-	expect(getSwitch(name)).not.toBeChecked();
+	expect(getSwitchState(name).isOn).toBe(false);
 });
 
 test('a switch moves before the server answers', async () => {
 	const app = await renderApp({ url: '/profile' });
 	app.api.mock.onPatch(routes.notificationPrefs).reply(() => new Promise(() => {}));
 
-	await turnOff('New bills');
+	await setSwitch('New bills', false);
 
-	expect(getSwitch('New bills')).not.toBeChecked();
+	expect(getSwitchState('New bills').isOn).toBe(false);
 });
 
 test('a failed save moves the switch back and says so', async () => {
 	const app = await renderApp({ url: '/profile' });
 	app.api.mock.onPatch(routes.notificationPrefs).timeout();
 
-	await turnOff('New bills');
+	await setSwitch('New bills', false);
 
-	expect(getSwitch('New bills')).toBeChecked();
+	expect(getSwitchState('New bills').isOn).toBe(true);
 	expect(screen.getByText(/taking too long/)).toBeOnTheScreen();
 });
 
@@ -65,7 +56,7 @@ test('the switches are disabled offline', async () => {
 
 	await app.relaunch({ url: '/profile' });
 
-	expect(getSwitch('New bills')).toBeDisabled();
+	expect(getSwitchState('New bills').isEnabled).toBe(false);
 });
 
 test('with permission denied, Profile links to the system settings', async () => {

@@ -1,31 +1,24 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { expireSession, signOut, startSession } from '@/src/api/session';
 import { useAccountStore } from '@/src/store/account-store';
 
 import { buildBill } from '../factories';
+import { getSwitchState, setSwitch } from '../interactions';
 import { advanceTime, emitEvent, renderApp } from '../render-app';
 
-const URL = '/bills/bill';
+const LABEL = 'Remind me';
+const BILL_URL = '/bills/bill';
 const bill = buildBill({ id: 'bill', number: 'E-27-00412', dueDate: '2027-01-26' });
 
-function getSwitch() {
-	return screen.getByRole('switch', { name: 'Remind me' });
-}
-
-async function setReminder(isOn: boolean) {
-	await fireEvent(getSwitch(), 'valueChange', isOn);
-	await advanceTime();
-}
-
 async function renderWithReminder(options = {}) {
-	const app = await renderApp({ url: URL, bills: [bill], ...options });
-	await setReminder(true);
+	const app = await renderApp({ url: BILL_URL, bills: [bill], ...options });
+	await setSwitch(LABEL, true);
 	return { ...app, listScheduled: app.services.reminderScheduler.listScheduled };
 }
 
 test('the row says when the reminder will fire', async () => {
-	await renderApp({ url: URL, bills: [bill] });
+	await renderApp({ url: BILL_URL, bills: [bill] });
 
 	expect(screen.getByText('23 Jan at 09:00')).toBeOnTheScreen();
 });
@@ -47,15 +40,15 @@ test('turning the switch on schedules a notification that names the bill and no 
 test('the switch is still on after a relaunch', async () => {
 	const app = await renderWithReminder();
 
-	await app.relaunch({ url: URL });
+	await app.relaunch({ url: BILL_URL });
 
-	expect(getSwitch()).toBeChecked();
+	expect(getSwitchState(LABEL).isOn).toBe(true);
 });
 
 test('turning the switch off cancels the notification', async () => {
 	const app = await renderWithReminder();
 
-	await setReminder(false);
+	await setSwitch(LABEL, false);
 
 	expect(app.listScheduled()).toEqual([]);
 });
@@ -63,9 +56,9 @@ test('turning the switch off cancels the notification', async () => {
 test('a reminder can be set offline', async () => {
 	const app = await renderApp({ bills: [bill] });
 	app.api.onEveryRequest().networkError();
-	await app.relaunch({ url: URL });
+	await app.relaunch({ url: BILL_URL });
 
-	await setReminder(true);
+	await setSwitch(LABEL, true);
 
 	expect(app.services.reminderScheduler.listScheduled()).toHaveLength(1);
 });
@@ -74,19 +67,19 @@ test.each([
 	['paid', { status: 'paid' }],
 	['credit', { amountCents: -1860 }],
 ])('a %s bill has no reminder row', async (_name, overrides) => {
-	await renderApp({ url: URL, bills: [{ ...bill, ...overrides }] });
+	await renderApp({ url: BILL_URL, bills: [{ ...bill, ...overrides }] });
 
 	expect(screen.getByRole('heading', { name: 'Bill E-27-00412' })).toBeOnTheScreen();
 	expect(screen.queryByText('Remind me')).not.toBeOnTheScreen();
 });
 
 test('the switch is disabled and says why when 09:00 passes with the screen open', async () => {
-	await renderApp({ url: URL, bills: [bill], now: '2027-01-23T13:59:50Z' });
-	expect(getSwitch()).toBeEnabled();
+	await renderApp({ url: BILL_URL, bills: [bill], now: '2027-01-23T13:59:50Z' });
+	expect(getSwitchState(LABEL).isEnabled).toBe(true);
 
 	await advanceTime(20_000);
 
-	expect(getSwitch()).toBeDisabled();
+	expect(getSwitchState(LABEL).isEnabled).toBe(false);
 	expect(screen.getByText('The due date is too close for a reminder')).toBeOnTheScreen();
 });
 
@@ -99,12 +92,12 @@ test('a 65th reminder is refused with the reason', async () => {
 	}));
 
 	await renderApp({
-		url: URL,
+		url: BILL_URL,
 		bills: [bill, ...otherBills],
 		prepare: () => useAccountStore.setState({ reminders }),
 	});
 
-	expect(getSwitch()).toBeDisabled();
+	expect(getSwitchState(LABEL).isEnabled).toBe(false);
 	expect(screen.getByText(/You already have 64 reminders/)).toBeOnTheScreen();
 });
 
@@ -114,7 +107,7 @@ test('the switch asks for a permission that is still undetermined', async () => 
 	});
 
 	expect(app.services.pushService.requestPermission).toHaveBeenCalledTimes(1);
-	expect(getSwitch()).toBeChecked();
+	expect(getSwitchState(LABEL).isOn).toBe(true);
 });
 
 test('with permission denied the switch stays off and the settings are offered', async () => {
@@ -122,7 +115,7 @@ test('with permission denied the switch stays off and the settings are offered',
 		prepare: ({ services }) => (services.pushService.permission = 'denied'),
 	});
 
-	expect(getSwitch()).not.toBeChecked();
+	expect(getSwitchState(LABEL).isOn).toBe(false);
 	expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });
 
@@ -132,7 +125,7 @@ test('the switch stays off and says so when scheduling fails', async () => {
 			services.reminderScheduler.schedule.mockRejectedValue(new Error('unavailable')),
 	});
 
-	expect(getSwitch()).not.toBeChecked();
+	expect(getSwitchState(LABEL).isOn).toBe(false);
 	expect(screen.getByText(/The reminder could not be changed/)).toBeOnTheScreen();
 });
 

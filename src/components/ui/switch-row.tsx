@@ -31,7 +31,8 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...row }: Switc
 					trackColor={{ true: colors.accent, false: colors.outline }}
 					thumbColor={colors.onBrand}
 					ios_backgroundColor={colors.outline}
-					style={{ opacity: isDisabled ? 0.5 : 1 }}
+					// On iOS a Switch aligns itself to the top of its row.
+					style={{ alignSelf: 'center', opacity: isDisabled ? 0.5 : 1 }}
 				/>
 			}
 		/>

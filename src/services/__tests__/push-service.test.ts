@@ -1,9 +1,7 @@
+import '@/test/mock-expo-notifications';
 import * as Notifications from 'expo-notifications';
 
 import { pushService } from '../push-service';
-
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
 
 const notifications = jest.mocked(Notifications);
 const [[foregroundHandler]] = notifications.setNotificationHandler.mock.calls;

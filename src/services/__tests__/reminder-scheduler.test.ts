@@ -1,9 +1,7 @@
+import '@/test/mock-expo-notifications';
 import * as Notifications from 'expo-notifications';
 
 import { reminderScheduler } from '../reminder-scheduler';
-
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
 
 test('a reminder uses a date trigger on the reminder channel', async () => {
 	const fireAt = new Date('2027-01-23T08:00:00Z');
