@@ -4,7 +4,7 @@ import json
 from dataclasses import dataclass, field
 from datetime import date, timedelta
 from pathlib import Path
-from typing import Any
+from typing import Any, NamedTuple
 
 from dateutil.relativedelta import relativedelta
 
@@ -203,31 +203,30 @@ def build_unregistered_supplies(today: date) -> list[DemoSupply]:
     ]
 
 
-# Reference: age in days, title and body.
+class Communication(NamedTuple):
+    age: timedelta
+    title: str
+    body: str
+
+
 COMMUNICATIONS = {
-    "demo-maintenance": (
-        12,
+    "demo-maintenance": Communication(
+        timedelta(days=12),
         "Planned maintenance",
-        (
-            "The local distributor is renewing the line in your street. Power will be off from 09:00 "
-            "to 11:00 on the day shown on the notice at your door.\n\nYou do not need to be at home."
-        ),
+        "The local distributor is renewing the line in your street. Power will be off from 09:00 "
+        "to 11:00 on the day shown on the notice at your door.\n\nYou do not need to be at home.",
     ),
-    "demo-support-hours": (
-        33,
+    "demo-support-hours": Communication(
+        timedelta(days=33),
         "Support is now open on Saturdays",
-        (
-            "You can reach us from 08:00 to 20:00 on weekdays, and now also from 09:00 to 13:00 on "
-            "Saturdays."
-        ),
+        "You can reach us from 08:00 to 20:00 on weekdays, and now also from 09:00 to 13:00 on "
+        "Saturdays.",
     ),
-    "demo-scam-calls": (
-        71,
+    "demo-scam-calls": Communication(
+        timedelta(days=71),
         "Beware of scam calls",
-        (
-            "We never phone to ask for your password, your IBAN or your POD and PDR codes. If someone "
-            "does so in our name, hang up and let us know."
-        ),
+        "We never phone to ask for your password, your IBAN or your POD and PDR codes. If someone "
+        "does so in our name, hang up and let us know.",
     ),
 }
 

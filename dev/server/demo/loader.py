@@ -90,7 +90,7 @@ async def backdate_messages(session: AsyncSession) -> None:
         if issue_date:
             age = today - issue_date
         elif message.reference in COMMUNICATIONS:
-            age = timedelta(days=COMMUNICATIONS[message.reference][0])
+            age = COMMUNICATIONS[message.reference].age
         else:
             age = today - today.replace(day=min(today.day, 3))
         message.sent_at = now - age

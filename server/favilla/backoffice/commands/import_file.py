@@ -39,7 +39,7 @@ class KindName(StrEnum):
 
 
 def import_file(
-    kind_name: Annotated[KindName, typer.Argument(metavar="KIND", help=", ".join(KindName))],
+    kind_name: Annotated[KindName, typer.Argument(metavar="kind")],
     file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)],
     dry_run: Annotated[
         bool, typer.Option("--dry-run", help="Check the file and count, but write nothing.")
