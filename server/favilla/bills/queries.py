@@ -1,12 +1,12 @@
 """Statements over the bills of the bind parameter `account_id`, as they stand on `today`."""
 
-from sqlalchemy import and_, bindparam, case, literal
+from sqlalchemy import String, and_, bindparam, case, cast
 from sqlmodel import col, select
 
 from favilla.bills import schemas
 from favilla.bills.models import Bill, BillStatus
 from favilla.core.pagination import PagedQuery
-from favilla.core.tables import get_columns, select_fields
+from favilla.core.tables import select_fields
 
 _is_own = col(Bill.account_id) == bindparam("account_id")
 _has_id = col(Bill.id) == bindparam("bill_id")
@@ -18,8 +18,7 @@ _is_outstanding = and_(
 _is_overdue = and_(
     col(Bill.status) == BillStatus.UNPAID, _is_outstanding, col(Bill.due_date) < bindparam("today")
 )
-_overdue = literal(BillStatus.OVERDUE, get_columns(Bill).status.type)
-_status = case((_is_overdue, _overdue), else_=Bill.status)
+_status = case((_is_overdue, BillStatus.OVERDUE.value), else_=cast(Bill.status, String))
 _own_bills = select_fields(Bill, schemas.Bill, status=_status).where(_is_own)
 
 ALL_BILLS = PagedQuery(_own_bills, sort_by="issue_date")

@@ -10,18 +10,15 @@ from uuid import uuid4
 from pydantic import BaseModel
 from pydantic.alias_generators import to_snake
 from sqlalchemy import (
-    Column,
     Double,
     Enum,
     Numeric,
     Select,
-    SQLColumnExpression,
     cast,
     func,
     select,
 )
 from sqlalchemy.orm import declared_attr
-from sqlalchemy.sql.base import ReadOnlyColumnCollection
 from sqlmodel import Field, SQLModel
 
 from favilla.core.clock import get_now
@@ -70,20 +67,19 @@ def enum_field(enum: type[StrEnum], default: StrEnum | None = None) -> Any:  # n
     return Field(default, sa_type=column_type, sa_column_kwargs={"server_default": default.value})
 
 
-def get_columns(table: type[Table]) -> ReadOnlyColumnCollection[str, Column[Any]]:
-    """Return the Core columns of `table`, whose statements skip the ORM's result processing."""
-    return SQLModel.metadata.tables[str(table.__tablename__)].columns
-
-
 def select_fields(
-    table: type[Table], schema: type[BaseModel], **expressions: SQLColumnExpression[Any]
+    table: type[Table], schema: type[BaseModel], **expressions: ColumnElement[Any]
 ) -> Select[*tuple[Any, ...]]:
-    """Select the fields of `schema` as plain columns: from `expressions`, or else from `table`.
+    """Select the fields of `schema` as plain columns: from `expressions`, or else from `table`."""
+    table_columns = SQLModel.metadata.tables[str(table.__tablename__)].columns
+    columns = dict(table_columns.items()) | expressions
+    return select(*(_cast_for_json(columns[name]).label(name) for name in schema.model_fields))
 
-    A decimal column is read as a float, which serializes to a JSON number.
-    """
-    columns = {
-        name: cast(column, Double) if isinstance(column.type, Numeric) else column
-        for name, column in get_columns(table).items()
-    }
-    return select(*((columns | expressions)[name].label(name) for name in schema.model_fields))
+
+def _cast_for_json(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """A decimal would serialize to a JSON string, and an enum member is slower than its value."""
+    if isinstance(column.type, Numeric):
+        return cast(column, Double)
+    if isinstance(column.type, Enum):
+        return cast(column, String)
+    return column

@@ -1,11 +1,12 @@
 from fastapi import APIRouter
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete
+from sqlmodel.ext.asyncio.session import AsyncSession
 
-from favilla.auth.dependencies import CallerDep
+from favilla.auth.dependencies import Caller, CallerDep
 from favilla.core.clock import get_now
 from favilla.core.dependencies import RedisDep, SessionDep
-from favilla.core.errors import document_errors
+from favilla.core.errors import ApiError, ErrorCode, document_errors
 from favilla.notifications import schemas
 from favilla.notifications.events import Resource, publish_invalidation
 from favilla.notifications.models import NotificationPref, PushToken
@@ -17,8 +18,7 @@ router = APIRouter(tags=["notifications"], responses=document_errors(401))
 async def get_notification_prefs(
     caller: CallerDep, session: SessionDep
 ) -> schemas.NotificationPrefs:
-    prefs = await session.get_one(NotificationPref, caller.account_id)
-    return schemas.NotificationPrefs.model_validate(prefs)
+    return schemas.NotificationPrefs.model_validate(await _load_prefs(session, caller))
 
 
 @router.patch("/notification-prefs")
@@ -26,7 +26,7 @@ async def update_notification_prefs(
     body: schemas.NotificationPrefsUpdate, caller: CallerDep, session: SessionDep, redis: RedisDep
 ) -> schemas.NotificationPrefs:
     """Turn the push of each given category on or off. Its messages appear either way."""
-    prefs = await session.get_one(NotificationPref, caller.account_id)
+    prefs = await _load_prefs(session, caller)
     prefs.sqlmodel_update(body.model_dump(exclude_unset=True))
     await session.commit()
     await publish_invalidation(redis, [caller.account_id], Resource.NOTIFICATION_PREFS)
@@ -50,3 +50,11 @@ async def register_push_token(
         .on_conflict_do_update(index_elements=["token"], set_=owner)
     )
     await session.commit()
+
+
+async def _load_prefs(session: AsyncSession, caller: Caller) -> NotificationPref:
+    prefs = await session.get(NotificationPref, caller.account_id)
+    if prefs is None:
+        # The back office removed the login after this request was authenticated.
+        raise ApiError(ErrorCode.UNAUTHORIZED)
+    return prefs
