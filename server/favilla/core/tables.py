@@ -10,10 +10,12 @@ from uuid import uuid4
 from pydantic import BaseModel
 from pydantic.alias_generators import to_snake
 from sqlalchemy import (
+    ColumnElement,
     Double,
     Enum,
     Numeric,
     Select,
+    String,
     cast,
     func,
     select,
