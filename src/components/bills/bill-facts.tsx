@@ -69,6 +69,7 @@ export function BillDetails({ bill, supply }: BillWithSupply) {
 					value={getStreet(supply.address)}
 					note={formatPointCode(supply)}
 				/>
+				<ValueRow label={t('bills.details.number')} value={bill.number} />
 				<ValueRow label={t('bills.details.issueDate')} value={formatDate(bill.issueDate)} />
 				<ValueRow label={t('bills.details.dueDate')} value={formatDate(bill.dueDate)} />
 				{paymentDate !== null && (

@@ -67,6 +67,7 @@ export const bills = {
 		consumption: 'Consumption',
 		source: { actual: 'From meter readings', estimated: 'Estimated' },
 		supply: 'Supply',
+		number: 'Number',
 		issueDate: 'Issued',
 		dueDate: 'Due date',
 		paymentDate: 'Payment date',

@@ -70,6 +70,7 @@ export const bills: typeof en.bills = {
 		consumption: 'Consumo',
 		source: { actual: 'Rilevato', estimated: 'Stimato' },
 		supply: 'Fornitura',
+		number: 'Numero',
 		issueDate: 'Emissione',
 		dueDate: 'Scadenza',
 		paymentDate: 'Data di pagamento',
