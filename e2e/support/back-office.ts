@@ -17,7 +17,7 @@ export const SAMPLE_PDF = '%PDF-1.4\n%%EOF\n';
 export const today = getRomeDate(new Date());
 
 /** Returns the settings of the running stack, such as `PDF_DIRECTORY`. */
-export function readStackEnvironment(): Record<string, string> {
+function readStackEnvironment(): Record<string, string> {
 	return JSON.parse(readFileSync(`dev/.data/stack-${PREVIEW_PORT}.json`, 'utf8'));
 }
 

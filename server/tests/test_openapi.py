@@ -7,6 +7,4 @@ OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 async def test_committed_openapi_document_is_current(anonymous_client):
     response = await anonymous_client.get("/openapi.json")
 
-    assert json.loads(OPENAPI_PATH.read_text()) == response.json(), (
-        "run `poetry run python -m favilla.api > openapi.json` in server/"
-    )
+    assert json.loads(OPENAPI_PATH.read_text()) == response.json(), "run `npm run generate:api`"

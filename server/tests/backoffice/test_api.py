@@ -17,9 +17,7 @@ def fill_path(path):
 
 
 async def test_committed_openapi_document_is_current(backoffice):
-    assert (await backoffice.get("/openapi.json")).json() == DOCUMENT, (
-        "run `poetry run python -m favilla.backoffice.http.api > openapi-backoffice.json`"
-    )
+    assert (await backoffice.get("/openapi.json")).json() == DOCUMENT, "run `npm run generate:api`"
 
 
 async def test_no_route_opens_without_the_key(anonymous_client, client):
