@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildBill } from '../factories';
+import { buildBill, buildSupply } from '../factories';
 import { routes } from '../fake-api';
 import type { FakeServices } from '../fake-services';
 import { pressButton } from '../interactions';
@@ -9,11 +9,11 @@ import { renderApp } from '../render-app';
 const SYNCED_BILL_COUNT = 500;
 
 const syncedBills = Array.from({ length: SYNCED_BILL_COUNT }, () => buildBill({ status: 'paid' }));
-const bills = [
-	...syncedBills,
+const olderBills = [
 	buildBill({ number: 'old-paid', issueDate: '2020-03-06', status: 'paid' }),
 	buildBill({ number: 'old-overdue', issueDate: '2020-01-06', dueDate: '2020-01-26' }),
 ];
+const bills = [...syncedBills, ...olderBills];
 
 async function launchOffline(url = '/bills') {
 	const app = await renderApp({ url: '/bills', bills });
@@ -35,6 +35,16 @@ test('bills older than the synced ones are listed, each once', async () => {
 
 	expect(screen.getAllByText(/^No\. /)).toHaveLength(2);
 	expect(screen.getByText('No. old-paid')).toBeOnTheScreen();
+});
+
+test('Home does not take an old outstanding bill for the latest of its site', async () => {
+	await renderApp({
+		supplies: [buildSupply({ id: 'old' }), buildSupply({ address: 'Via Verdi 3' })],
+		bills: [...syncedBills, ...olderBills.map((bill) => ({ ...bill, supplyId: 'old' }))],
+	});
+
+	expect(screen.getByText('No recent bills')).toBeOnTheScreen();
+	expect(screen.getByText('1 overdue bill · €131.40')).toBeOnTheScreen();
 });
 
 test('offline, the list says that older bills need a connection', async () => {

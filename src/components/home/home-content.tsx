@@ -2,6 +2,7 @@ import PlugZap from 'lucide-react-native/icons/plug-zap';
 import { useTranslation } from 'react-i18next';
 
 import type { Bill, Reading, Supply } from '@/src/api/generated';
+import { PAGE_SIZE } from '@/src/api/pagination';
 import { LatestBillCard } from '@/src/components/bills/latest-bill-card';
 import { EmptyState } from '@/src/components/ui/empty-state';
 import { Text } from '@/src/components/ui/text';
@@ -45,7 +46,8 @@ export function HomeContent({ supplies, bills, hasOlderBills, readings }: HomeCo
 		);
 	}
 
-	const latest = findLatestBill(bills, site);
+	// Past the first page only outstanding bills are synced, and a paid one may be later.
+	const latest = findLatestBill(bills.slice(0, PAGE_SIZE), site);
 	const paymentSummary = summarizePayments(bills, latest?.bill, today);
 	const activeSupplies = site.supplies.filter((supply) => supply.status === 'active');
 	const activeSupplyIds = new Set(activeSupplies.map((supply) => supply.id));
