@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { addMonths, getMonthEnd } from '@/src/domain/calendar';
 
 import { buildBill, buildReading } from '../factories';
-import { selectTab } from '../interactions';
+import { pressButton, selectTab } from '../interactions';
 import { renderApp } from '../render-app';
 import { buildMonthlyReadings, skipMonths } from '../series';
 
@@ -38,6 +38,14 @@ describe('euros', () => {
 
 		expect(screen.getByLabelText('December 2026: €20.00, Partly billed')).toBeOnTheScreen();
 		expect(screen.getByText('Average €60.00')).toBeOnTheScreen();
+	});
+
+	test('a supply with bills and no readings offers its costs', async () => {
+		await renderConsumption({ readings: [], bills: [buildBill({ amountCents: 6100 })] });
+
+		await pressButton('See monthly costs');
+
+		expect(screen.getByLabelText('December 2026: €31.00')).toBeOnTheScreen();
 	});
 
 	test('a supply with no bills has no switch', async () => {

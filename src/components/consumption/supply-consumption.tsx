@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +49,7 @@ export function SupplyConsumption({
 	);
 
 	if (bounds === null) {
+		if (unit === 'EUR' && costGap) return <CostNotice gap={costGap} />;
 		return (
 			<EmptyState
 				icon={ChartColumn}
@@ -59,7 +59,7 @@ export function SupplyConsumption({
 					hasBills
 						? {
 								label: t('consumption.noReadings.action'),
-								onPress: () => router.navigate('/bills'),
+								onPress: () => setUnit('EUR'),
 							}
 						: undefined
 				}

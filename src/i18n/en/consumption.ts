@@ -76,6 +76,6 @@ export const consumption = {
 			title: 'No readings',
 			message: 'This supply is closed and has no readings on record.',
 		},
-		action: 'See your bills',
+		action: 'See monthly costs',
 	},
 };

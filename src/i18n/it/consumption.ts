@@ -85,6 +85,6 @@ export const consumption: typeof en.consumption = {
 			title: 'Nessuna lettura',
 			message: 'La fornitura è cessata e non risultano letture.',
 		},
-		action: 'Vai alle bollette',
+		action: 'Vedi i costi mensili',
 	},
 };
