@@ -32,9 +32,9 @@ function countPeriodDays(bill: Bill): number {
 }
 
 /** Returns null for a bill with no consumption line, and for one that refunds money or usage. */
-function getComparedBill(bill: Bill | undefined): ComparedBill | null {
-	const consumptionCents = bill?.lines.find((line) => line.kind === 'consumption')?.amountCents;
-	if (bill === undefined || consumptionCents === undefined) return null;
+function getComparedBill(bill: Bill): ComparedBill | null {
+	const consumptionCents = bill.lines.find((line) => line.kind === 'consumption')?.amountCents;
+	if (consumptionCents === undefined) return null;
 	if (bill.amountCents < 0 || consumptionCents < 0 || bill.consumptionQty < 0) return null;
 
 	return {
@@ -45,16 +45,25 @@ function getComparedBill(bill: Bill | undefined): ComparedBill | null {
 	};
 }
 
-/** Returns the bill that covers most of the same days a year earlier, and at least half of them. */
-function findYearAgoBill(bill: Bill, earlierBills: readonly Bill[]): Bill | undefined {
+/**
+ * Returns the bill that covers most of the same days a year earlier, and at least half of them. On
+ * a tie the shorter one wins, because a recalculation can cover a whole year.
+ */
+function findYearAgoBill(
+	bill: Bill,
+	candidates: readonly ComparedBill[]
+): ComparedBill | undefined {
 	const from = addMonths(bill.periodFrom, -12);
 	const to = addMonths(bill.periodTo, -12);
-	const countSharedDays = ({ periodFrom, periodTo }: Bill): number =>
+	const countSharedDays = ({ bill: { periodFrom, periodTo } }: ComparedBill): number =>
 		countDaysBetween(periodFrom > from ? periodFrom : from, periodTo < to ? periodTo : to) + 1;
 
-	return earlierBills
+	return candidates
 		.filter((other) => countSharedDays(other) >= countPeriodDays(bill) / 2)
-		.sort((first, second) => countSharedDays(second) - countSharedDays(first))[0];
+		.sort(
+			(first, second) =>
+				countSharedDays(second) - countSharedDays(first) || first.dayCount - second.dayCount
+		)[0];
 }
 
 /** Values the change in quantity at the base's unit price; the rest of that line is the price. */
@@ -94,8 +103,11 @@ export function compareBill(bill: Bill, bills: readonly Bill[]): BillComparison 
 		.filter((other) => other.id !== bill.id)
 		.sort((first, second) => Date.parse(second.periodTo) - Date.parse(first.periodTo));
 	const current = getComparedBill(bill);
-	const yearAgo = getComparedBill(findYearAgoBill(bill, earlierBills));
-	const base = yearAgo ?? getComparedBill(earlierBills[0]);
+	const candidates = earlierBills.flatMap((other) => getComparedBill(other) ?? []);
+	const yearAgo = findYearAgoBill(bill, candidates);
+	// A credit note can share its period with the previous bill.
+	const previous = candidates.find((other) => other.bill.periodTo === earlierBills[0]?.periodTo);
+	const base = yearAgo ?? previous;
 	if (!current || !base) return null;
 
 	const differenceCents = bill.amountCents - base.bill.amountCents;

@@ -64,6 +64,32 @@ describe('the base of a comparison', () => {
 	});
 
 	test.each([
+		['lastYear', LAST_YEAR],
+		['previousBill', PREVIOUS],
+	])('is the %s one when a credit note shares its period', (expectedKind, period) => {
+		const creditNote = buildItemizedBill(period, { otherCents: -9000 });
+		const baseBill = buildItemizedBill({ id: 'base', ...period });
+
+		expect(findBase(creditNote, baseBill)).toEqual([expectedKind, 'base']);
+	});
+
+	test('is the regular bill and not a recalculation of the whole year', () => {
+		const recalculation = buildItemizedBill({
+			periodFrom: '2025-03-01',
+			periodTo: '2026-02-28',
+		});
+		const yearAgoBill = buildItemizedBill({ id: 'year-ago', ...LAST_YEAR });
+
+		expect(findBase(recalculation, yearAgoBill)).toEqual(['lastYear', 'year-ago']);
+	});
+
+	test('is not an older bill when the previous one has no lines', () => {
+		const olderBill = buildItemizedBill({ periodFrom: '2026-07-01', periodTo: '2026-08-31' });
+
+		expect(findBase(buildBill(PREVIOUS), olderBill)).toBeNull();
+	});
+
+	test.each([
 		['a bill of another supply', buildItemizedBill({ ...LAST_YEAR, supplyId: 'supply-2' })],
 		['a later bill', buildItemizedBill({ periodFrom: '2027-01-01', periodTo: '2027-02-28' })],
 		['a credit', buildItemizedBill(LAST_YEAR, { otherCents: -9000 })],
