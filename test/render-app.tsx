@@ -14,7 +14,7 @@ import { createFakeApi, type FakeApi, type Fixtures } from './fake-api';
 import { createFakeServices, type FakeServices } from './fake-services';
 
 /** 12:00 in Rome on the day that route tests treat as today. */
-const DEFAULT_NOW = '2027-01-11T11:00:00Z';
+const DEFAULT_LAUNCH_TIME = '2027-01-11T11:00:00Z';
 
 type LaunchOptions = { url?: string; now?: string };
 
@@ -72,7 +72,7 @@ export async function renderApp({
 
 	async function launch(options: LaunchOptions = {}) {
 		await resetProcessState();
-		jest.useFakeTimers({ now: new Date(options.now ?? now ?? DEFAULT_NOW) });
+		jest.useFakeTimers({ now: new Date(options.now ?? now ?? DEFAULT_LAUNCH_TIME) });
 		const router = await renderRouter('./app', {
 			initialUrl: options.url,
 			wrapper: ({ children }) => (

@@ -1,11 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { addMonths, getMonthStart } from '@/src/domain/calendar';
-
-import { API_URL } from '../support/addresses';
-import { today } from '../support/back-office';
-import { openTab, test } from '../support/fixtures';
+import { openTab, test, waitForApiResponse } from '../support/fixtures';
 import { getBanners, launchWithPush } from '../support/notifications';
+import { thisMonth } from '../support/readings';
 
 test.use({ isPushDeliveryEnabled: true });
 
@@ -29,11 +26,7 @@ test('a communication sends no push when its toggle is off, and appears in Messa
 	const supply = await backOffice.createSupply(customer);
 	await launchWithPush(page, customer, '/profile');
 	await Promise.all([
-		page.waitForResponse(
-			(response) =>
-				response.url() === `${API_URL}/notification-prefs` &&
-				response.request().method() === 'PATCH'
-		),
+		waitForApiResponse(page, 'PATCH', '/notification-prefs'),
 		page.getByRole('switch', { name: 'Communications' }).click(),
 	]);
 
@@ -42,8 +35,6 @@ test('a communication sends no push when its toggle is off, and appears in Messa
 	await expect(page.getByRole('button', { name: /^Unread, Planned maintenance/ })).toBeVisible();
 
 	// The outbox is drained in order, so a later push proves that the first one was not just slow.
-	await backOffice.createReadings(supply, [
-		{ month: addMonths(getMonthStart(today), -1), quantity: 199 },
-	]);
+	await backOffice.createReadings(supply, [{ month: thisMonth, quantity: 199 }]);
 	await expect(getBanners(page)).toHaveText([/^Electricity consumption updated/]);
 });

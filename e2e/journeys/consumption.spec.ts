@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { createBackOffice } from '../support/back-office';
+import type { BackOffice } from '../support/back-office';
 import { launchSignedIn, test } from '../support/fixtures';
 import { buildReadingRows } from '../support/readings';
 
@@ -8,7 +8,7 @@ const MARCH = '2026-03-01';
 const TOUCH_STEP_COUNT = 10;
 
 async function createSupplyWithReadings(
-	backOffice: ReturnType<typeof createBackOffice>,
+	backOffice: BackOffice,
 	fixtures: Parameters<typeof buildReadingRows>[0]
 ) {
 	const customer = await backOffice.createRegisteredCustomer();

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { addDays, addMonths, getMonthStart } from '@/src/domain/calendar';
+import { addDays } from '@/src/domain/calendar';
 
 import { today } from '../support/back-office';
 import { launchSignedIn, test } from '../support/fixtures';
@@ -10,6 +10,7 @@ import {
 	presetPermission,
 	waitForPushRegistration,
 } from '../support/notifications';
+import { thisMonth } from '../support/readings';
 
 test('a reminder fires 3 days before the due date and opens its bill', async ({
 	page,
@@ -59,9 +60,7 @@ test.describe('push', () => {
 		const gasSupply = await backOffice.createSupply(customer, { commodity: 'gas' });
 		await launchWithPush(page, customer);
 
-		await backOffice.createReadings(gasSupply, [
-			{ month: addMonths(getMonthStart(today), -1), quantity: 138 },
-		]);
+		await backOffice.createReadings(gasSupply, [{ month: thisMonth, quantity: 138 }]);
 		await getBanners(page).click();
 
 		await expect(page.getByRole('radio', { name: ': 138 Sm3' })).toBeChecked();

@@ -7,8 +7,9 @@ import { addDays, getRomeDate } from '@/src/domain/calendar';
 
 import { API_URL, PREVIEW_PORT } from './addresses';
 
-type Row = Record<string, unknown>;
-type SupplyKey = { customerCode: string; pointCode: string };
+export type BackOffice = ReturnType<typeof createBackOffice>;
+export type Row = Record<string, unknown>;
+export type SupplyKey = { customerCode: string; pointCode: string };
 
 export const PASSWORD = 'correct horse favilla';
 
@@ -16,7 +17,7 @@ export const SAMPLE_PDF = '%PDF-1.4\n%%EOF\n';
 
 export const today = getRomeDate(new Date());
 
-/** Returns the settings of the running stack, such as `PDF_DIRECTORY`. */
+/** Returns the settings of the running stack, such as `BACKOFFICE_API_KEY`. */
 function readStackEnvironment(): Record<string, string> {
 	return JSON.parse(readFileSync(`dev/.data/stack-${PREVIEW_PORT}.json`, 'utf8'));
 }
@@ -128,7 +129,7 @@ export function createBackOffice(request: APIRequestContext) {
 		return message;
 	}
 
-	/** Creates a customer with a login whose address is the contact e-mail and whose password is `PASSWORD`. */
+	/** Creates a customer who signs in with the contact e-mail and `PASSWORD`. */
 	async function createRegisteredCustomer(overrides: Row = {}) {
 		const customer = await createCustomer(overrides);
 		const { customerCode, taxCode: taxId, email } = customer;

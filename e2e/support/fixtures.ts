@@ -1,10 +1,10 @@
 import { expect, type Page, test as baseTest } from '@playwright/test';
 
 import { API_URL } from './addresses';
-import { createBackOffice, PASSWORD } from './back-office';
+import { type BackOffice, createBackOffice, PASSWORD } from './back-office';
 
 type Fixtures = {
-	backOffice: ReturnType<typeof createBackOffice>;
+	backOffice: BackOffice;
 	/** Off by default: a push for a test's own set-up data would cover the header. */
 	isPushDeliveryEnabled: boolean;
 };
@@ -23,6 +23,11 @@ export const test = baseTest.extend<Fixtures>({
 	},
 });
 
+/** Opens a static file, which gives access to the preview's storage while the app is not running. */
+export async function closeApp(page: Page) {
+	await page.goto('/metadata.json');
+}
+
 /** Opens `path` with a stored session, as a launch after an earlier sign-in does. */
 export async function launchSignedIn(
 	page: Page,
@@ -34,8 +39,7 @@ export async function launchSignedIn(
 	});
 	await expect(response).toBeOK();
 
-	// Any static file gives access to the preview's storage without starting the app.
-	await page.goto('/metadata.json');
+	await closeApp(page);
 	await page.evaluate(
 		({ token, accountId }) => {
 			localStorage.setItem('preview.session-token', token);
@@ -51,4 +55,10 @@ export async function launchSignedIn(
 
 export async function openTab(page: Page, name: string) {
 	await page.getByRole('tablist').last().getByRole('tab', { name }).click();
+}
+
+export async function waitForApiResponse(page: Page, method: string, pathSuffix: string) {
+	await page.waitForResponse(
+		(response) => response.request().method() === method && response.url().endsWith(pathSuffix)
+	);
 }

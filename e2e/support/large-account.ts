@@ -1,18 +1,14 @@
 import { addDays, addMonths } from '@/src/domain/calendar';
 
-import { type createBackOffice, today } from './back-office';
+import type { BackOffice, Row, SupplyKey } from './back-office';
+import { thisMonth } from './readings';
 
 const SITE_COUNT = 25;
 const MONTH_COUNT = 120;
 const MAX_BATCH_ROW_COUNT = 1000;
 
-type BackOffice = ReturnType<typeof createBackOffice>;
-type SupplyKey = { customerCode: string; pointCode: string };
-
 /** The first day of each complete month, latest first. */
-const months = Array.from({ length: MONTH_COUNT }, (_, index) =>
-	addMonths(`${today.slice(0, 7)}-01`, -1 - index)
-);
+const months = Array.from({ length: MONTH_COUNT }, (_, index) => addMonths(thisMonth, -1 - index));
 
 function getQuantity(monthIndex: number) {
 	return 200 + ((monthIndex * 37) % 150);
@@ -48,11 +44,7 @@ function buildReadingRows({ customerCode, pointCode }: SupplyKey) {
 	}));
 }
 
-async function publishInBatches(
-	backOffice: BackOffice,
-	kind: string,
-	rows: Record<string, unknown>[]
-) {
+async function publishInBatches(backOffice: BackOffice, kind: string, rows: Row[]) {
 	for (let start = 0; start < rows.length; start += MAX_BATCH_ROW_COUNT) {
 		await backOffice.publish(kind, rows.slice(start, start + MAX_BATCH_ROW_COUNT));
 	}

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { API_URL } from './addresses';
-import { launchSignedIn } from './fixtures';
+import { closeApp, launchSignedIn, waitForApiResponse } from './fixtures';
 
 /** The preview's stand-ins for the system's notification banners. */
 export function getBanners(page: Page) {
@@ -9,10 +8,7 @@ export function getBanners(page: Page) {
 }
 
 export async function waitForPushRegistration(page: Page) {
-	await page.waitForResponse(
-		(response) =>
-			response.url() === `${API_URL}/push-token` && response.request().method() === 'PUT'
-	);
+	await waitForApiResponse(page, 'PUT', '/push-token');
 }
 
 /** Launches signed in and waits until the server has the push token. */
@@ -25,7 +21,7 @@ export async function launchWithPush(...launchArguments: Parameters<typeof launc
 
 /** Sets the notification permission that the next launch finds. */
 export async function presetPermission(page: Page, permission: 'undetermined' | 'denied') {
-	await page.goto('/metadata.json');
+	await closeApp(page);
 	await page.evaluate(
 		(value) => localStorage.setItem('preview.notification-permission', value),
 		permission

@@ -83,8 +83,8 @@ export function getDefaultMonth(
 }
 
 /**
- * Returns the two months on which the picker opens: `selectedMonth` and the year before, or the
- * latest complete months in their stead. Null when the series has fewer than two.
+ * Returns the two months on which the picker opens: `selectedMonth` and the year before, falling back
+ * to the latest complete months. Null when the series has fewer than two.
  */
 export function getDefaultMonthPair(series: Series, selectedMonth: CalendarDate): MonthPair | null {
 	const current = findCompleteMonth(series, selectedMonth) ?? findLatestCompleteMonth(series);

@@ -150,7 +150,7 @@ describe('Register', () => {
 		[{ taxId: 'no_match' }, 'Tax code or VAT number', /does not match the customer code/],
 		[{ email: 'already_in_use' }, 'E-mail', /Another account already uses/],
 		[{ password: 'too_common' }, 'Password', /too easy to guess/],
-	])('a 422 with %j lands on "%s"', async (fields, expectedLabel, expectedMessage) => {
+	])('a 422 with %j is an error of "%s"', async (fields, expectedLabel, expectedMessage) => {
 		const app = await renderFilledForm();
 		app.onRegister.reply(422, { code: 'validation_failed', fields });
 

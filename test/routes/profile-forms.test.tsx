@@ -133,7 +133,7 @@ describe('leaving a form', () => {
 	});
 });
 
-test('a wrong current password lands on its field and keeps the session', async () => {
+test('a wrong current password is an error of its field', async () => {
 	const app = await openForm(/Change password/);
 	app.api.mock
 		.onPost(/\/auth\/password$/)

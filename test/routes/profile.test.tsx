@@ -89,9 +89,14 @@ describe('data deletion', () => {
 		return { ...app, onRequest: app.api.mock.onPost(/\/deletion-request$/) };
 	}
 
-	test('the dialog says what the law makes the supplier keep, and Cancel sends nothing', async () => {
-		const app = await openDialog();
+	test('the dialog says what the law makes the supplier keep', async () => {
+		await openDialog();
+
 		expect(screen.getByText(/The law requires us to keep your bills/)).toBeOnTheScreen();
+	});
+
+	test('Cancel sends nothing', async () => {
+		const app = await openDialog();
 
 		await pressButton('Cancel');
 

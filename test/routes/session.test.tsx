@@ -104,8 +104,8 @@ describe('sign-out', () => {
 });
 
 describe('a request of the previous account', () => {
-	/** Holds the next request to `route`, and returns the function that answers it. */
-	function holdRequest({ api }: App, route: RegExp) {
+	/** Leaves the next request to `route` pending, and returns the function that resolves it. */
+	function deferResponse({ api }: App, route: RegExp) {
 		let resolveRequest: (response: [number, unknown]) => void;
 		api.mock.onGet(route).reply(() => new Promise((resolve) => (resolveRequest = resolve)));
 
@@ -125,23 +125,23 @@ describe('a request of the previous account', () => {
 
 	async function switchAccountDuringSync() {
 		const app = await renderApp();
-		const answerRequest = holdRequest(app, routes.profile);
+		const sendResponse = deferResponse(app, routes.profile);
 		await app.relaunch();
 		await switchAccount(app);
-		return { ...app, answerRequest };
+		return { ...app, sendResponse };
 	}
 
 	test('does not show its response to the next account', async () => {
 		const app = await switchAccountDuringSync();
 
-		await app.answerRequest(200, buildProfile());
+		await app.sendResponse(200, buildProfile());
 
 		expect(screen.getByText('Customer code 00200002')).toBeOnTheScreen();
 	});
 
 	test('does not write its response to the cache of the next account', async () => {
 		const app = await switchAccountDuringSync();
-		await app.answerRequest(200, buildProfile());
+		await app.sendResponse(200, buildProfile());
 		app.api.onEveryRequest().networkError();
 
 		await app.relaunch({ url: '/profile' });
@@ -152,19 +152,19 @@ describe('a request of the previous account', () => {
 	test('does not sign the next account out with its 401', async () => {
 		const app = await switchAccountDuringSync();
 
-		await app.answerRequest(401, UNAUTHORIZED_BODY);
+		await app.sendResponse(401, UNAUTHORIZED_BODY);
 
 		expect(await app.services.tokenStorage.getToken()).toBe('token-2');
 	});
 
 	test('neither saves nor opens its PDF', async () => {
 		const app = await renderApp({ url: `/bills/${bill.id}`, bills: [bill] });
-		const answerRequest = holdRequest(app, PDF_ROUTE);
+		const sendResponse = deferResponse(app, PDF_ROUTE);
 		await pressButton('Download PDF');
 		await pressButton('Back');
 		await switchAccount(app);
 
-		await answerRequest(200, new ArrayBuffer(8));
+		await sendResponse(200, new ArrayBuffer(8));
 
 		expect(app.services.documentStorage.files.size).toBe(0);
 		expect(app.services.documentStorage.openFile).not.toHaveBeenCalled();

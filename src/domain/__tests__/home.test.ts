@@ -39,7 +39,7 @@ describe('summarizePayments', () => {
 		expect(summarizePayments(bills, bills[0], TODAY)?.kind).toBe('nothingToPay');
 	});
 
-	test('a partially paid bill past its due date is overdue, and a bill due today is not', () => {
+	test('the overdue summary holds only the bills past their due date', () => {
 		const lateBill = buildBill({
 			status: 'partially_paid',
 			paidCents: 100,
@@ -53,7 +53,7 @@ describe('summarizePayments', () => {
 		});
 	});
 
-	test('an unpaid bill behind a paid latest bill is still to pay', () => {
+	test('an unpaid bill is still to pay when the latest bill is paid', () => {
 		const bills = [buildBill({ status: 'paid' }), buildBill()];
 
 		expect(summarizePayments(bills, bills[0], TODAY)).toEqual({
@@ -72,13 +72,13 @@ describe('summarizePayments', () => {
 describe('pickHomePrompt', () => {
 	const openWindow = { selfReadingFrom: '2027-01-08', selfReadingTo: '2027-01-14' };
 
-	test('an open window outranks price terms that end sooner', () => {
+	test('an open window has priority over price terms that end sooner', () => {
 		const supply = buildSupply({ ...openWindow, priceEndDate: '2027-01-12' });
 
 		expect(pickHomePrompt([supply], [], TODAY)?.kind).toBe('selfReading');
 	});
 
-	test('a sent reading gives way to the price terms', () => {
+	test('the price terms are picked once the reading is sent', () => {
 		const supply = buildSupply({ ...openWindow, priceEndDate: '2027-02-01' });
 
 		expect(pickHomePrompt([supply], [buildSelfReading()], TODAY)?.kind).toBe('priceEnd');
