@@ -31,9 +31,16 @@ function countPeriodDays(bill: Bill): number {
 	return countDaysBetween(bill.periodFrom, bill.periodTo) + 1;
 }
 
-/** Returns null for a bill with no consumption line, and for one that refunds money or usage. */
+/** The bill of an empty home may leave out its consumption line. A one-off fee has no fixed line. */
+function getConsumptionCents({ lines, consumptionQty }: Bill): number | undefined {
+	const hasNoUsage = consumptionQty === 0 && lines.some((line) => line.kind === 'fixed');
+	const consumptionLine = lines.find((line) => line.kind === 'consumption');
+	return consumptionLine?.amountCents ?? (hasNoUsage ? 0 : undefined);
+}
+
+/** Returns null for a bill with no known consumption charge, and for one that refunds money or usage. */
 function getComparedBill(bill: Bill): ComparedBill | null {
-	const consumptionCents = bill.lines.find((line) => line.kind === 'consumption')?.amountCents;
+	const consumptionCents = getConsumptionCents(bill);
 	if (consumptionCents === undefined) return null;
 	if (bill.amountCents < 0 || consumptionCents < 0 || bill.consumptionQty < 0) return null;
 

@@ -17,6 +17,10 @@ export function isPartlyPaid(bill: Bill): boolean {
 	return isOutstanding(bill) && bill.paidCents > 0;
 }
 
+export function isOverpaid(bill: Bill): boolean {
+	return bill.paidCents > Math.max(0, bill.amountCents);
+}
+
 export function sumOutstandingCents(bills: readonly Bill[]): number {
 	return bills.reduce((total, bill) => total + getOutstandingCents(bill), 0);
 }

@@ -34,6 +34,19 @@ test('a paid bill shows its amounts, period, supply and dates', async () => {
 	}
 });
 
+test('an overpaid bill shows what was paid', async () => {
+	await renderBill({ status: 'paid', amountCents: 13140, paidCents: 15000 });
+
+	expect(screen.getByText('€150.00')).toBeOnTheScreen();
+});
+
+test('a credit shows no paid amount', async () => {
+	await renderBill({ amountCents: -1860 });
+
+	expect(screen.getByText('Credit')).toBeOnTheScreen();
+	expect(screen.queryByText('Already paid')).not.toBeOnTheScreen();
+});
+
 test('a bill with no optional data has no optional section', async () => {
 	await renderBill({});
 

@@ -5,7 +5,12 @@ import { RowGroup } from '@/src/components/ui/card';
 import { ValueRow } from '@/src/components/ui/row';
 import { Section } from '@/src/components/ui/section';
 import type { BillWithSupply } from '@/src/domain/bill-filters';
-import { getOutstandingCents, getPaymentDate, isPartlyPaid } from '@/src/domain/bill-status';
+import {
+	getOutstandingCents,
+	getPaymentDate,
+	isOverpaid,
+	isPartlyPaid,
+} from '@/src/domain/bill-status';
 import { formatPointCode, getStreet, UNITS } from '@/src/domain/sites';
 import { useFormatters } from '@/src/hooks/use-language';
 
@@ -26,7 +31,7 @@ export function BillAmounts({ bill }: { bill: Bill }) {
 					label={t('bills.amounts.total')}
 					value={formatMoney(bill.amountCents)}
 				/>
-				{isPartlyPaid(bill) && (
+				{(isPartlyPaid(bill) || isOverpaid(bill)) && (
 					<ValueRow label={t('bills.amounts.paid')} value={formatMoney(bill.paidCents)} />
 				)}
 				{isPartlyPaid(bill) && (

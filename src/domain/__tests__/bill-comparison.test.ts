@@ -102,6 +102,24 @@ test('a bill with no lines has no comparison', () => {
 	expect(compareBill(buildBill(), [buildItemizedBill(LAST_YEAR)])).toBeNull();
 });
 
+test('a bill with no usage needs no consumption line', () => {
+	const lines = [{ kind: 'fixed', amountCents: 3830 }];
+	const bill = buildBill({ consumptionQty: 0, amountCents: 3830, lines });
+
+	expect(compareBill(bill, [buildItemizedBill(LAST_YEAR)])?.parts).toEqual({
+		usage: -7000,
+		unitPrice: 0,
+		otherCharges: 0,
+	});
+});
+
+test('a bill for a one-off fee has no comparison', () => {
+	const lines = [{ kind: 'other_services', amountCents: 2500 }];
+	const bill = buildBill({ consumptionQty: 0, amountCents: 2500, lines });
+
+	expect(compareBill(bill, [buildItemizedBill(LAST_YEAR)])).toBeNull();
+});
+
 test('the difference splits into usage, unit price and other charges', () => {
 	const comparison = compareFigures({ quantity: 411, consumptionCents: 8631, otherCents: 4509 });
 
