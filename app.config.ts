@@ -3,6 +3,14 @@ import type { ExpoConfig } from 'expo/config';
 import packageJson from './package.json';
 
 const APPLICATION_ID = 'it.favilla.app';
+const ACCENT_COLOR = '#B04A18';
+
+const apiUrl = process.env.API_URL?.replace(/\/$/, '');
+
+// Expo evaluates this file in production mode for an export and for a native release build.
+if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+	throw new Error(`API_URL "${apiUrl ?? ''}" must start with https:// in a release build`);
+}
 
 const config: ExpoConfig = {
 	name: 'Favilla',
@@ -12,6 +20,7 @@ const config: ExpoConfig = {
 	platforms: ['ios', 'android'],
 	orientation: 'portrait',
 	userInterfaceStyle: 'automatic',
+	primaryColor: ACCENT_COLOR,
 	icon: './assets/icon.png',
 	ios: {
 		bundleIdentifier: APPLICATION_ID,
@@ -40,7 +49,7 @@ const config: ExpoConfig = {
 		'expo-font',
 		['expo-localization', { supportedLocales: ['it', 'en'] }],
 		['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-		['expo-notifications', { icon: './assets/notification-icon.png', color: '#B04A18' }],
+		['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
 		[
 			'expo-splash-screen',
 			{
@@ -53,7 +62,7 @@ const config: ExpoConfig = {
 	],
 	experiments: { typedRoutes: true, reactCompiler: true },
 	extra: {
-		apiUrl: process.env.API_URL,
+		apiUrl,
 		eas: { projectId: process.env.EXPO_PROJECT_ID },
 	},
 };

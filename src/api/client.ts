@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { type AxiosResponse, isAxiosError } from 'axios';
+import { type AxiosResponse, type InternalAxiosRequestConfig, isAxiosError } from 'axios';
 
 import { getErrorCode } from './errors';
 import { client } from './generated/client.gen';
@@ -12,9 +12,14 @@ type ApiClientOptions = {
 	onUnauthorized: () => void;
 };
 
+/** Replaces axios's `timeout`, whose expiry React Native on Android reports as a network error. */
+function addTimeoutSignal(config: InternalAxiosRequestConfig): InternalAxiosRequestConfig {
+	return { ...config, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) };
+}
+
 /** Configures the axios instance behind the generated functions. */
 export function configureApiClient({ apiUrl, getToken, onUnauthorized }: ApiClientOptions): void {
-	client.setConfig({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, auth: getToken });
+	client.setConfig({ baseURL: apiUrl, auth: getToken });
 
 	function hasCurrentToken({ config }: AxiosResponse): boolean {
 		return config.headers.Authorization === `Bearer ${getToken()}`;
@@ -43,6 +48,8 @@ export function configureApiClient({ apiUrl, getToken, onUnauthorized }: ApiClie
 		throw error;
 	}
 
+	client.instance.interceptors.request.clear();
+	client.instance.interceptors.request.use(addTimeoutSignal);
 	client.instance.interceptors.response.clear();
 	client.instance.interceptors.response.use(handleResponse, handleError);
 }

@@ -4,7 +4,11 @@ import type { ErrorBody } from './generated';
 
 export type ApiErrorCode = ErrorBody['code'] | 'timeout' | 'unreachable';
 
-const TIMEOUT_CODES = new Set<string | undefined>([AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT]);
+/** The client's timeout signal cancels a request, and the system's own timeout aborts it. */
+const TIMEOUT_CODES = new Set<string | undefined>([
+	AxiosError.ERR_CANCELED,
+	AxiosError.ECONNABORTED,
+]);
 
 /** Returns the server's error code, or the reason that no server response arrived. */
 export function getErrorCode(error: unknown): ApiErrorCode {

@@ -68,6 +68,6 @@ export async function expireSession(services: DeviceServices): Promise<void> {
 export async function signOut(services: DeviceServices): Promise<void> {
 	const token = useSessionStore.getState().session?.token;
 	void logOut({ auth: token, throwOnError: false });
-	await closeSession(services, false);
-	await deleteAccountData(services, null);
+	// The data is deleted even if the keychain fails. The next launch then discards the token.
+	await Promise.all([closeSession(services, false), deleteAccountData(services, null)]);
 }

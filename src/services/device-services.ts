@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 
-import { validateApiUrl } from './api-url';
 import { cacheStorage } from './cache-storage';
 import { documentStorage } from './document-storage';
 import { networkMonitor } from './network-monitor';
@@ -10,8 +9,13 @@ import { tokenStorage } from './token-storage';
 import type { DeviceServices } from './types';
 
 export function createDeviceServices(): DeviceServices {
+	const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+	if (typeof apiUrl !== 'string') {
+		throw new Error('API_URL is not set. Start Metro with "npm run dev".');
+	}
+
 	return {
-		apiUrl: validateApiUrl(Constants.expoConfig?.extra?.apiUrl, { isRelease: !__DEV__ }),
+		apiUrl,
 		tokenStorage,
 		cacheStorage,
 		documentStorage,

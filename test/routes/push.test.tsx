@@ -169,6 +169,17 @@ describe('tap', () => {
 		expect(app.getPathname()).toBe(pathname);
 	});
 
+	test('a notification closes the dialog of the screen that it covers', async () => {
+		const app = await renderApp({ bills, url: '/profile' });
+		await pressButton('Sign out');
+
+		await emitEvent(() => app.services.pushService.emitTap(buildPush()));
+
+		expect(
+			screen.queryByRole('button', { name: 'Cancel', includeHiddenElements: true })
+		).not.toBeOnTheScreen();
+	});
+
 	test('Back leads to Home from a bill that launched the app', async () => {
 		const app = await renderApp({
 			bills,

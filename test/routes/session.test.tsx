@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AxiosError, type AxiosRequestConfig } from 'axios';
+
+import { signOut as endSession } from '@/src/api/session';
 
 import { buildBill, buildProfile } from '../factories';
 import { routes } from '../fake-api';
@@ -86,6 +88,16 @@ describe('sign-out', () => {
 
 		expect(await services.tokenStorage.getToken()).toBeNull();
 		expect(await services.cacheStorage.entries()).toEqual([]);
+		expect(await services.documentStorage.hasFile(PDF_FILE)).toBe(false);
+	});
+
+	test('deletes the documents when the keychain fails', async () => {
+		const { services } = await renderApp();
+		await services.documentStorage.saveFile(PDF_FILE, '%PDF');
+		jest.spyOn(services.tokenStorage, 'deleteToken').mockRejectedValue(new Error('locked'));
+
+		await act(() => expect(endSession(services)).rejects.toThrow('locked'));
+
 		expect(await services.documentStorage.hasFile(PDF_FILE)).toBe(false);
 	});
 

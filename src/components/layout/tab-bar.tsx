@@ -49,7 +49,8 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
 						>
 							{options.title}
 						</Text>
-						<View aria-hidden>
+						{/* In a column, Yoga limits the badge to the icon's width and truncates "99+". */}
+						<View aria-hidden className="flex-row">
 							{options.tabBarIcon?.({
 								focused: isSelected,
 								color: colors[color],

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
-import type { PropsWithChildren } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type PropsWithChildren, useEffect } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,6 +18,12 @@ type OverlayProps = PropsWithChildren<{
 /** A modal over a scrim. A tap on the scrim and Android's back button both call `onClose`. */
 export function Overlay({ label, isOpen, onClose, className, children }: OverlayProps) {
 	const isMotionReduced = useReducedMotion();
+	const isScreenFocused = useIsFocused();
+
+	// A native modal would stay above the screen that a notification tap or a link opens.
+	useEffect(() => {
+		if (isOpen && !isScreenFocused) onClose();
+	}, [isOpen, isScreenFocused, onClose]);
 
 	return (
 		<Modal
@@ -44,6 +51,8 @@ export function Overlay({ label, isOpen, onClose, className, children }: Overlay
 					>
 						<View
 							pointerEvents="box-none"
+							// A flattened view would not receive VoiceOver's escape gesture.
+							collapsable={false}
 							onAccessibilityEscape={onClose}
 							className={clsx('flex-1', className)}
 						>

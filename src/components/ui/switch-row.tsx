@@ -24,7 +24,8 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...row }: Switc
 			{...row}
 			trailing={
 				<Switch
-					aria-label={row.title}
+					// Unlike View, the native Switch ignores `aria-label`.
+					accessibilityLabel={row.title}
 					value={value}
 					disabled={isDisabled}
 					onValueChange={handleValueChange}
