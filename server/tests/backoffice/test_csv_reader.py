@@ -45,6 +45,10 @@ def read(tmp_path):
         pytest.param(f"{HEADER}\n\n,,,,\n{LINE}\n  \n,,,,\n", id="empty rows"),
         pytest.param(f"{HEADER},,\n{LINE},\n", id="trailing separators"),
         pytest.param(f"note,{HEADER}\nchecked,{LINE}\n", id="extra column"),
+        pytest.param(
+            f"{HEADER},Note (a| b)\n{LINE},".replace(",", ";").replace("|", ","),
+            id="comma in the name of an extra column",
+        ),
         pytest.param(CLEAN_FILE.replace("actual", "Actual"), id="keyword case"),
     ],
 )
@@ -162,12 +166,18 @@ def test_row_that_does_not_fit_the_header_is_refused(read, line, cell_count):
         pytest.param(f"{HEADER},month\n", "has the column month more than once", id="repeated"),
         pytest.param(f'{HEADER}\n"{LINE}\n{LINE}', "line 2 has unbalanced quotes", id="open quote"),
         pytest.param(f"{HEADER}\n{'x' * 70_000}", "line 2 reaches the limit", id="long line"),
+        pytest.param(',"a' * 20_000, "has no header", id="line of quotes"),
         pytest.param(b"PK\x03\x04\x81\x8d\xff", "save it as CSV", id="workbook"),
     ],
 )
 def test_file_that_is_not_a_table_is_refused_with_its_cause(read, content, message):
     with pytest.raises(UnreadableFileError, match=message):
         read(content)
+
+
+def test_file_of_another_kind_is_refused(read):
+    with pytest.raises(UnreadableFileError, match="no known column besides customer_code, point_"):
+        read(CLEAN_FILE, SupplyRow)
 
 
 def test_line_columns_become_the_lines_of_the_bill(read):
@@ -196,11 +206,13 @@ def test_pdf_file_may_use_windows_separators(read, tmp_path):
         ("../other.pdf", "is outside the directory of the CSV file"),
         ("link.pdf", "is outside the directory of the CSV file"),
         ("missing.pdf", "cannot be read: No such file or directory"),
+        ("loop.pdf", "cannot be read: Too many levels of symbolic links"),
         ("file.csv", "is not a PDF"),
     ],
 )
 def test_unusable_pdf_file_is_refused(read, tmp_path, pdf_file, message):
     (tmp_path / "link.pdf").symlink_to(tmp_path.parent / "other.pdf")
+    (tmp_path / "loop.pdf").symlink_to("loop.pdf")
 
     assert read(f"{BILL_HEADER},pdf_file\n{BILL_LINE},{pdf_file}", BillFileRow) == [
         f'line 2: pdf_file "{pdf_file}" {message}'

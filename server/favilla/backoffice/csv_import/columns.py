@@ -1,5 +1,6 @@
 """Maps the columns of a CSV file to the fields of a row schema."""
 
+import os
 from collections.abc import Callable
 from functools import partial
 from pathlib import Path
@@ -16,6 +17,7 @@ Parser = Callable[[str], object]
 EURO_COLUMNS = {"amount_cents": "amount", "vat_cents": "vat", "paid_cents": "paid_amount"}
 LINE_COLUMNS = {f"line_{kind}": kind for kind in BillLineKind}
 
+KEY_FIELDS = {"customer_code", "point_code", "number", "issue_date", "month", "reference"}
 DATE_FIELDS = (
     *("start_date", "end_date", "price_end_date", "last_meter_date"),
     *("self_reading_from", "self_reading_to", "coverage_end_date"),
@@ -62,7 +64,8 @@ def select_parser(
 
 
 def inspect_pdf_file(csv_directory: Path, text: str) -> PdfFile:
-    path = (csv_directory / text.replace("\\", "/")).resolve()
+    # `Path.resolve` raises RuntimeError on a symbolic link loop before Python 3.13.
+    path = Path(os.path.realpath(csv_directory / text.replace("\\", "/")))
     if not path.is_relative_to(csv_directory):
         raise ValueError("is outside the directory of the CSV file")
     try:

@@ -9,6 +9,7 @@ from pydantic import ValidationError
 
 from favilla.backoffice.csv_import.columns import (
     EURO_COLUMNS,
+    KEY_FIELDS,
     LINE_COLUMNS,
     map_column_fields,
     select_parser,
@@ -45,6 +46,11 @@ class RowReader:
         self._indexes = {
             field: names.index(name) for name, field in column_fields.items() if name in names
         }
+        if self._indexes.keys() <= KEY_FIELDS:
+            raise UnreadableFileError(
+                f"has no known column besides {', '.join(self._indexes)}; "
+                "check the kind of the import"
+            )
         self._columns = [
             (field, index, select_parser(field, decimal_separator, directory))
             for field, index in self._indexes.items()

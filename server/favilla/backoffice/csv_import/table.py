@@ -10,13 +10,12 @@ from itertools import filterfalse, islice
 from pathlib import Path
 from typing import TextIO
 
-import charset_normalizer
+import chardet
 
 from favilla.backoffice.limits import MAX_LINE_LENGTH
 
-# In order of precedence. The library's own ranking can read valid UTF-8 as Windows-1252.
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
-ENCODING_SAMPLE_BYTES = 1_000_000
+ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "cp1252"]
+ENCODING_SAMPLE_LINES = 1_000
 DELIMITERS = ",;\t"
 MAX_HEADER_LINE = 20
 
@@ -34,22 +33,13 @@ class Table:
 
 
 def detect_encoding(path: Path) -> str:
-    # The sample is the first block that is not ASCII: a large file's first accent may be anywhere.
+    # Only the lines that are not ASCII are held in memory: the first accent may be anywhere.
     with path.open("rb") as file:
-        blocks = iter(
-            lambda: file.read(ENCODING_SAMPLE_BYTES) + file.readline(MAX_LINE_LENGTH), b""
-        )
-        sample = next(filterfalse(bytes.isascii, blocks), b"")
-    # In UTF-16 a final 0x0A byte is half of a character.
-    matches = charset_normalizer.from_bytes(
-        sample.removesuffix(b"\n"),
-        cp_isolation=ENCODINGS,
-        threshold=100,
-        preemptive_behaviour=False,
-    )
-    if not matches:
+        sample = b"".join(islice(filterfalse(bytes.isascii, file), ENCODING_SAMPLE_LINES))
+    encoding = chardet.detect(sample, include_encodings=ENCODINGS)["encoding"]
+    if encoding is None:
         raise UnreadableFileError("is not UTF-8 or Windows-1252 text; save it as CSV")
-    return min((match.encoding for match in matches), key=ENCODINGS.index)
+    return encoding
 
 
 def read_table(file: TextIO, mandatory_columns: Collection[str]) -> Table:
@@ -76,14 +66,17 @@ def read_lines(file: TextIO) -> Iterator[str]:
                 )
             yield line
     except UnicodeError as error:
-        raise UnreadableFileError(f"mixes text encodings; save it as UTF-8 ({error})") from error
+        raise UnreadableFileError(f"has undecodable text; save it as CSV ({error})") from error
 
 
 def split_header(line: str) -> tuple[str, list[str]]:
     """Return the delimiter of `line` and its cells in snake case, up to the last named one."""
+    sniffer = csv.Sniffer()
+    # By default a comma wins, even the one in `month;quantity;Note (a, b)`.
+    sniffer.preferred = sorted(DELIMITERS, key=line.count, reverse=True)
     with suppress(csv.Error):
-        line = line.removeprefix("\N{BYTE ORDER MARK}")
-        delimiter = csv.Sniffer().sniff(line, DELIMITERS).delimiter
+        # The sniffer's search for a quote character takes minutes on a long line of quotes.
+        delimiter = sniffer.sniff(re.sub("[\"']", "", line), DELIMITERS).delimiter
         cells = next(csv.reader([line], delimiter=delimiter, skipinitialspace=True))
         names = [normalize_column_name(cell) for cell in cells]
         while names and not names[-1]:
