@@ -5,11 +5,18 @@ from datetime import date, datetime, time
 from decimal import Decimal
 from typing import Annotated
 
-from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field, StringConstraints
 
 from favilla.backoffice.limits import MAX_CENTS, MAX_MESSAGE_BODY_LENGTH, MAX_YEAR, MIN_YEAR
-from favilla.core.clock import ROME
+from favilla.core.clock import ROME, get_today
 from favilla.core.fields import MAX_CODE_LENGTH, Code, limit_line, match_pattern, remove_spaces
+
+
+def _refuse_number(value: object) -> object:
+    """pydantic reads a number as Unix time, which would turn 20270110 into a day of 1970."""
+    if isinstance(value, int | float | str) and re.fullmatch(r"[-+\d][\d.]*", str(value)):
+        raise ValueError("is not a date in the form 2026-12-31")
+    return value
 
 
 def _check_year(value: date) -> date:
@@ -18,9 +25,11 @@ def _check_year(value: date) -> date:
     return value
 
 
-def _check_month_start(value: date) -> date:
+def _check_month(value: date) -> date:
     if value.day != 1:
         raise ValueError("is not the first day of a month")
+    if value > get_today():
+        raise ValueError("has not started yet")
     return value
 
 
@@ -36,11 +45,12 @@ def _check_iban_digits(iban: str) -> str:
     return iban
 
 
-Date = Annotated[date, AfterValidator(_check_year)]
-Month = Annotated[Date, AfterValidator(_check_month_start)]
+Date = Annotated[date, BeforeValidator(_refuse_number), AfterValidator(_check_year)]
+Month = Annotated[Date, AfterValidator(_check_month)]
 DateOrInstant = Annotated[
     AwareDatetime | date,
     Field(union_mode="left_to_right"),
+    BeforeValidator(_refuse_number),
     AfterValidator(_check_year),
     AfterValidator(_convert_to_instant),
 ]

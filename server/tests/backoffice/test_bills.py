@@ -122,3 +122,20 @@ async def test_new_amount_must_match_the_stored_lines(publish, get_rejections):
 )
 async def test_invalid_bill_is_refused(get_rejections, fields, expected):
     assert await get_rejections("bills", build_bill(**fields)) == [expected]
+
+
+async def test_number_without_its_leading_zeros_is_not_a_second_bill(publish, get_rejections):
+    await publish("bills", build_bill(number="000123"))
+
+    assert await get_rejections("bills", build_bill(number="123")) == [
+        "number matches a published one without its leading zeros; export the column as text"
+    ]
+
+
+@pytest.mark.parametrize(
+    ("field", "value"), [("paidAt", 20270110), ("paidAt", "20270110"), ("periodFrom", 0)]
+)
+async def test_number_is_not_read_as_a_unix_time(get_rejections, field, value):
+    rejections = await get_rejections("bills", build_bill(status="paid", **{field: value}))
+
+    assert rejections == [f"{field} is not a date in the form 2026-12-31"]

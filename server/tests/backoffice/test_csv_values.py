@@ -130,3 +130,10 @@ def test_month_is_read_as_italian_excel_rewrites_it():
 @pytest.mark.parametrize("text", ["20/11/2026 9:30", "2026-11-20T08:30:00Z"])
 def test_time_without_an_offset_is_in_rome(text):
     assert parse_date_or_instant(text) == datetime(2026, 11, 20, 8, 30, tzinfo=UTC)
+
+
+@pytest.mark.parametrize("time_text", ["9:30", "09:30:00", "9.30", "09.30.00"])
+def test_time_of_day_has_colons_or_dots(time_text):
+    instant = parse_date_or_instant(f"10/01/2027 {time_text}")
+
+    assert instant.isoformat() == "2027-01-10T09:30:00+01:00"

@@ -81,6 +81,15 @@ async def test_unknown_customer_is_refused(get_rejections, kind):
     assert rejections == ["customerCode is not a published customer"]
 
 
+@every_kind
+async def test_customer_code_without_its_leading_zeros_is_refused(get_rejections, kind):
+    rejections = await get_rejections(kind, NEW_ROWS[kind] | {"customerCode": "700001"})
+
+    assert rejections == [
+        "customerCode matches a published one without its leading zeros; export the column as text"
+    ]
+
+
 @pytest.mark.parametrize("kind", ["bills", "readings"])
 async def test_unknown_supply_is_refused(get_rejections, kind):
     rejections = await get_rejections(kind, NEW_ROWS[kind] | {"pointCode": PDR})

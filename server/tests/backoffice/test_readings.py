@@ -78,3 +78,9 @@ async def test_gas_has_no_bands(get_rejections, session, account):
 )
 async def test_invalid_reading_is_refused(get_rejections, fields, expected):
     assert await get_rejections("readings", build_reading(**fields)) == [expected]
+
+
+async def test_reading_of_a_future_month_is_refused(get_rejections):
+    rejections = await get_rejections("readings", build_reading(month="2172-01-01"))
+
+    assert rejections == ["month has not started yet"]

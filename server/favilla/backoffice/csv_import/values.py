@@ -33,6 +33,7 @@ MONTH_NUMBERS = {
 }
 
 MIDNIGHT_SUFFIX = re.compile(r"[ T]0?0[:.]00([:.]00)?$")
+ITALIAN_TIME = re.compile(r"\d\d?([:.]\d\d){1,2}")
 NAMED_MONTH = re.compile(rf"({'|'.join(MONTH_NUMBERS)})-(\d\d)")
 SCIENTIFIC_NOTATION = re.compile(r"-?\d([.,]\d+)?E[+-]\d+", re.IGNORECASE)
 CURRENCY = re.compile(r"€|\bEUR\b", re.IGNORECASE)
@@ -141,8 +142,11 @@ def parse_date_or_instant(text: str) -> date | datetime:
     day = parse_date(date_text)
     if not time_text:
         return day
+    if ITALIAN_TIME.fullmatch(time_text):
+        # In ISO 8601 the dot of 14.30 would start a fraction.
+        time_text = ":".join(part.zfill(2) for part in re.split("[:.]", time_text))
     try:
-        time_of_day = time.fromisoformat(re.sub(r"^(?=\d:)", "0", time_text))
+        time_of_day = time.fromisoformat(time_text)
     except ValueError:
         raise ValueError("has a time that is not valid (14:30)") from None
     return datetime.combine(day, time_of_day, time_of_day.tzinfo or ROME)

@@ -24,7 +24,7 @@ class Check(NamedTuple):
 class Kind:
     """`merge_query` reads `staged_row (row_number, fields)` and returns, for each record:
 
-    - `row_number` and `account_id`;
+    - `row_number`, `customer_code` and `account_id`;
     - `stored`, the current table row, or null;
     - `merged`, the row to store. `jsonb_populate_record` builds it by laying `fields` over
       `stored`, which is how an absent field keeps its value.
@@ -52,9 +52,22 @@ JOIN_SUPPLY = f"""{JOIN_ACCOUNT}
     LEFT JOIN supply ON supply.account_id = account.id AND supply.point_code = fields->>'point_code'
 """
 
-KNOWN_CUSTOMER = Check("customer_code", "is not a published customer", "account_id IS NULL")
-KNOWN_SUPPLY = Check(
-    "point_code", "is not a published supply of this customer", "supply_id IS NULL"
+LOST_ZEROS_MESSAGE = "matches a published one without its leading zeros; export the column as text"
+
+INTACT_CUSTOMER_CODE = Check(
+    "customer_code",
+    LOST_ZEROS_MESSAGE,
+    """account_id IS NULL AND customer_code IN (
+        SELECT ltrim(customer_code, '0') FROM account WHERE starts_with(customer_code, '0')
+    )""",
+)
+KNOWN_CUSTOMER = (
+    INTACT_CUSTOMER_CODE,
+    Check("customer_code", "is not a published customer", "account_id IS NULL"),
+)
+KNOWN_SUPPLY = (
+    *KNOWN_CUSTOMER,
+    Check("point_code", "is not a published supply of this customer", "supply_id IS NULL"),
 )
 
 

@@ -6,8 +6,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from favilla.backoffice.generated_messages import generate_messages
 from favilla.backoffice.kinds.base import (
     JOIN_SUPPLY,
-    KNOWN_CUSTOMER,
     KNOWN_SUPPLY,
+    LOST_ZEROS_MESSAGE,
     Check,
     Kind,
     build_upsert,
@@ -26,7 +26,8 @@ ANNOUNCEMENT_PERIOD = timedelta(days=30)
 
 # The paid amount and date belong to a status: a new status does not inherit those of the old one.
 MERGE_QUERY = f"""
-    SELECT row_number, account.id AS account_id, supply.id AS supply_id,
+    SELECT row_number, fields->>'customer_code' AS customer_code, account.id AS account_id,
+        supply.id AS supply_id,
         fields->'pdf_file'->>'source_path' AS pdf_source_path,
         bill AS stored,
         jsonb_populate_record(published, jsonb_build_object(
@@ -113,8 +114,17 @@ _BILLS = Kind(
     merge_query=MERGE_QUERY,
     key_field="number",
     key_expression="supply_id, (merged).number, date_part('year', (merged).issue_date)",
-    reference_checks=[KNOWN_CUSTOMER, KNOWN_SUPPLY],
+    reference_checks=KNOWN_SUPPLY,
     checks=[
+        Check(
+            "number",
+            LOST_ZEROS_MESSAGE,
+            """outcome = 'created' AND (merged).number ~ '^[1-9][0-9]*$' AND EXISTS (
+                SELECT FROM bill WHERE bill.supply_id = merged_row.supply_id
+                    AND issue_year = date_part('year', (merged).issue_date)
+                    AND ltrim(number, '0') = (merged).number
+            )""",
+        ),
         *require_fields("period_from", "period_to", "due_date", "amount_cents", "vat_cents"),
         *require_fields("status", "consumption_qty"),
         require_order("period_from", "period_to"),

@@ -1,6 +1,13 @@
 """A customer is an account and its profile. Pending profile edits lie on top and are untouched."""
 
-from favilla.backoffice.kinds.base import JOIN_ACCOUNT, Check, Kind, build_upsert, require_fields
+from favilla.backoffice.kinds.base import (
+    INTACT_CUSTOMER_CODE,
+    JOIN_ACCOUNT,
+    Check,
+    Kind,
+    build_upsert,
+    require_fields,
+)
 from favilla.backoffice.rows import ALL_CUSTOMERS, CustomerRow
 from favilla.notifications.events import Resource
 from favilla.profiles.models import Account, Profile
@@ -8,30 +15,22 @@ from favilla.profiles.models import Account, Profile
 CUSTOMERS = Kind(
     resource=Resource.PROFILE,
     merge_query=f"""
-        SELECT row_number, account.id AS account_id, padded.customer_code AS padded_code,
+        SELECT row_number, fields->>'customer_code' AS customer_code, account.id AS account_id,
             account AS stored, jsonb_populate_record(account, fields) AS merged,
             profile AS stored_profile, jsonb_populate_record(profile, fields) AS merged_profile
         FROM staged_row
         {JOIN_ACCOUNT}
         LEFT JOIN profile ON profile.account_id = account.id
-        LEFT JOIN (
-            SELECT ltrim(customer_code, '0') AS stripped_code, min(customer_code) AS customer_code
-            FROM account WHERE starts_with(customer_code, '0') GROUP BY stripped_code
-        ) AS padded ON padded.stripped_code = fields->>'customer_code'
     """,
     change_condition="(merged, merged_profile) IS DISTINCT FROM (stored, stored_profile)",
     key_field="customer_code",
     key_expression="(merged).customer_code",
+    reference_checks=[INTACT_CUSTOMER_CODE],
     checks=[
         Check(
             "customer_code",
             "is reserved for messages to every customer",
             f"(merged).customer_code = '{ALL_CUSTOMERS}'",
-        ),
-        Check(
-            "customer_code",
-            "is a published code without its leading zeros; export the column as text",
-            "outcome = 'created' AND padded_code IS NOT NULL",
         ),
         *require_fields("type", "tax_code"),
         *require_fields(

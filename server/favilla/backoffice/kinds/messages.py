@@ -15,7 +15,7 @@ from favilla.notifications.events import Resource
 from favilla.notifications.outbox import enqueue_pushes
 
 MERGE_QUERY = f"""
-    SELECT row_number, recipient.account_id,
+    SELECT row_number, fields->>'customer_code' AS customer_code, recipient.account_id,
         message AS stored, jsonb_populate_record(message, fields) AS merged
     FROM (
         SELECT staged_row.*, account.id AS account_id FROM staged_row {JOIN_ACCOUNT}
@@ -42,7 +42,7 @@ MESSAGES = Kind(
     merge_query=MERGE_QUERY,
     key_field="reference",
     key_expression="account_id, (merged).reference",
-    reference_checks=[KNOWN_CUSTOMER],
+    reference_checks=KNOWN_CUSTOMER,
     checks=require_fields("title", "body"),
     upserts=[
         build_upsert(

@@ -5,7 +5,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from favilla.backoffice.generated_messages import generate_messages
 from favilla.backoffice.kinds.base import (
     JOIN_SUPPLY,
-    KNOWN_CUSTOMER,
     KNOWN_SUPPLY,
     Check,
     Kind,
@@ -25,7 +24,8 @@ MONTH_END = "((merged).month + interval '1 month - 1 day')"
 
 # The coverage date and the bands describe one quantity, so a new quantity does not inherit them.
 MERGE_QUERY = f"""
-    SELECT row_number, account.id AS account_id, supply.id AS supply_id, supply.commodity,
+    SELECT row_number, fields->>'customer_code' AS customer_code, account.id AS account_id,
+        supply.id AS supply_id, supply.commodity,
         reading AS stored,
         jsonb_populate_record(
             CASE WHEN reading.quantity = (fields->>'quantity')::numeric THEN reading END, fields
@@ -65,7 +65,7 @@ READINGS = Kind(
         AND NOT ((stored).source = 'actual' AND (merged).source = 'estimated')""",
     key_field="month",
     key_expression="supply_id, (merged).month",
-    reference_checks=[KNOWN_CUSTOMER, KNOWN_SUPPLY],
+    reference_checks=KNOWN_SUPPLY,
     checks=[
         Check(
             "coverage_end_date",

@@ -15,13 +15,13 @@ from favilla.supplies.models import Supply
 SUPPLIES = Kind(
     resource=Resource.SUPPLIES,
     merge_query=f"""
-        SELECT row_number, account.id AS account_id,
+        SELECT row_number, fields->>'customer_code' AS customer_code, account.id AS account_id,
             supply AS stored, jsonb_populate_record(supply, fields) AS merged
         FROM staged_row {JOIN_SUPPLY}
     """,
     key_field="point_code",
     key_expression="account_id, (merged).point_code",
-    reference_checks=[KNOWN_CUSTOMER],
+    reference_checks=KNOWN_CUSTOMER,
     checks=[
         *require_fields("commodity", "address", "tariff_name", "status", "start_date"),
         Check(
