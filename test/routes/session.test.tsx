@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AxiosError, type AxiosRequestConfig } from 'axios';
+import { type AxiosRequestConfig, CanceledError } from 'axios';
 
 import { signOut as endSession } from '@/src/api/session';
 
@@ -194,15 +194,26 @@ test('a keychain token that survived a reinstall is discarded', async () => {
 });
 
 describe('a server that does not answer', () => {
-	/** Fails as the XHR adapter does: once the request's own `timeout` has passed. */
-	function rejectAfterTimeout({ timeout }: AxiosRequestConfig) {
-		const error = new AxiosError('timeout exceeded', AxiosError.ECONNABORTED);
-		return new Promise<never>((_, reject) => setTimeout(reject, timeout, error));
+	// Node's implementation ignores fake timers.
+	beforeEach(() => {
+		jest.spyOn(AbortSignal, 'timeout').mockImplementation((durationMs) => {
+			const controller = new AbortController();
+			setTimeout(() => controller.abort(), durationMs);
+			return controller.signal;
+		});
+	});
+	afterEach(() => jest.mocked(AbortSignal.timeout).mockRestore());
+
+	/** Fails as the XHR adapter does: once the request's signal is aborted. */
+	function rejectOnAbort({ signal }: AxiosRequestConfig) {
+		return new Promise<never>((_, reject) =>
+			signal.addEventListener('abort', () => reject(new CanceledError()))
+		);
 	}
 
 	async function relaunchWithSlowServer() {
 		const app = await renderApp();
-		app.api.mock.onGet(routes.profile).reply(rejectAfterTimeout);
+		app.api.mock.onGet(routes.profile).reply(rejectOnAbort);
 		await app.relaunch({ url: '/profile' });
 		return app;
 	}
