@@ -1,4 +1,10 @@
-import { type QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
+import {
+	noop,
+	type Query,
+	type QueryClient,
+	type QueryKey,
+	useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { subscribeToEvents } from '@/src/api/events';
@@ -8,15 +14,21 @@ import { useServices } from '@/src/services/services-context';
 import { useIsActive } from './use-is-online';
 
 /**
- * A request in flight may have read its data before the change, and `invalidateQueries` joins a
- * first load instead of repeating it. Such requests are therefore awaited first.
+ * A request in flight may have read its data before the change, so it is awaited and then repeated.
+ * When it fails this rejects instead: a repeat would replace the error with another 15 s of loading.
  */
-async function refetchChangedQueries(queryClient: QueryClient, queryKey?: QueryKey): Promise<void> {
-	await queryClient.refetchQueries(
-		{ queryKey, fetchStatus: 'fetching' },
+async function refetchQuery(queryClient: QueryClient, query: Query): Promise<void> {
+	if (query.state.fetchStatus === 'fetching') await query.promise;
+	await queryClient.invalidateQueries(
+		{ queryKey: query.queryKey, exact: true },
 		{ cancelRefetch: false }
 	);
-	await queryClient.invalidateQueries({ queryKey });
+}
+
+function refetchChangedQueries(queryClient: QueryClient, queryKey?: QueryKey): void {
+	for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+		refetchQuery(queryClient, query).catch(noop);
+	}
 }
 
 /** Refetches the resources that the server reports as changed while the app is open. */
@@ -32,8 +44,8 @@ export function useLiveUpdates(token: string): void {
 				services.createWebSocket(`${services.apiUrl.replace(/^http/, 'ws')}/events`),
 			token,
 			onInvalidate: (resources) =>
-				resources.forEach((name) => void refetchChangedQueries(queryClient, [name])),
-			onReady: () => void refetchChangedQueries(queryClient),
+				resources.forEach((name) => refetchChangedQueries(queryClient, [name])),
+			onReady: () => refetchChangedQueries(queryClient),
 			onUnauthorized: () => void expireSession(services),
 		});
 	}, [isActive, queryClient, services, token]);

@@ -34,10 +34,10 @@ test('a change between the launch sync and the first connection is fetched', asy
 });
 
 test('an event during the first load is not lost to its slow response', async () => {
-	const slowEmptyPage = () =>
+	const replyWithSlowEmptyPage = () =>
 		new Promise((resolve) => setTimeout(resolve, 1000, [200, { items: [], nextCursor: null }]));
 	const app = await renderConnecting({
-		prepare: ({ api }) => api.mock.onGet(routes.messages).reply(slowEmptyPage),
+		prepare: ({ api }) => api.mock.onGet(routes.messages).reply(replyWithSlowEmptyPage),
 	});
 	app.api.serveFixtures();
 	app.api.fixtures.messages = [buildMessage()];
@@ -46,6 +46,19 @@ test('an event during the first load is not lost to its slow response', async ()
 	await advanceTime(1000);
 
 	expect(screen.getByRole('tab', { name: 'Messages, 1 unread' })).toBeOnTheScreen();
+});
+
+test('a first load that fails after the socket is ready shows its error', async () => {
+	const replyWithSlowFailure = () => new Promise((resolve) => setTimeout(resolve, 1000, [503]));
+	const app = await renderConnecting({
+		url: '/messages',
+		prepare: ({ api }) => api.mock.onGet(routes.messages).reply(replyWithSlowFailure),
+	});
+
+	await emitEvent(app.socket.emitReady);
+	await advanceTime(1000);
+
+	expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
 test('an event shows the new data with no pull', async () => {
