@@ -33,6 +33,7 @@ export function RangeControls({
 			/>
 			<View className="shrink">
 				<SegmentedControl
+					isCompact
 					label={t('consumption.rangeTabs')}
 					segments={RANGE_LENGTHS.map((length) => ({
 						value: length,

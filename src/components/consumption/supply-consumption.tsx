@@ -70,6 +70,7 @@ export function SupplyConsumption({
 	const month = getSelectedMonth(series, bounds, chosenMonth, rangeLength);
 	const unitSwitch = (hasBills || unit === 'EUR') && (
 		<SegmentedControl<SeriesUnit>
+			isCompact
 			label={t('consumption.unitTabs')}
 			segments={[
 				{ value: quantityUnit, label: quantityUnit },

@@ -20,6 +20,8 @@ type SegmentedControlProps<Value> = {
 	segments: readonly Segment<Value>[];
 	value: Value;
 	onChange: (value: Value) => void;
+	/** Sizes the control by its labels. Yoga, unlike CSS, widens a parent for growing children. */
+	isCompact?: boolean;
 };
 
 export function SegmentedControl<Value extends string | number>({
@@ -27,6 +29,7 @@ export function SegmentedControl<Value extends string | number>({
 	segments,
 	value,
 	onChange,
+	isCompact = false,
 }: SegmentedControlProps<Value>) {
 	function selectSegment(segment: Segment<Value>) {
 		playSelectionHaptic();
@@ -45,7 +48,8 @@ export function SegmentedControl<Value extends string | number>({
 						aria-selected={isSelected}
 						onPress={() => selectSegment(segment)}
 						className={clsx(
-							'min-h-11 shrink grow p-[3px] active:opacity-70',
+							'min-h-11 shrink p-[3px] active:opacity-70',
+							!isCompact && 'grow',
 							segments.length === 3 && 'min-w-[31%]'
 						)}
 					>
