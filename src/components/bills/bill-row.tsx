@@ -35,7 +35,12 @@ export function BillRow({ bill, supply, isStreetShown }: BillRowProps) {
 		>
 			{/* At full strength the tint would hide the badge, which has the same colour. */}
 			{isOverdue && <View className="absolute inset-0 bg-danger-soft opacity-50" />}
-			<View role="img" aria-label={t(`common.commodity.${supply.commodity}`)}>
+			{/* A flattened view would lose its label. */}
+			<View
+				collapsable={false}
+				role="img"
+				aria-label={t(`common.commodity.${supply.commodity}`)}
+			>
 				<CommodityIcon commodity={supply.commodity} />
 			</View>
 			<View className="flex-1 gap-0.5">
