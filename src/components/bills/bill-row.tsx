@@ -30,7 +30,7 @@ export function BillRow({ bill, supply, isStreetShown }: BillRowProps) {
 	return (
 		<Pressable
 			role="button"
-			onPress={() => router.push(`/bills/${bill.id}`)}
+			onPress={() => router.navigate(`/bills/${bill.id}`)}
 			className="flex-row items-center gap-3 px-4 py-3 active:opacity-60"
 		>
 			{/* At full strength the tint would hide the badge, which has the same colour. */}

@@ -28,7 +28,7 @@ export function LatestBillCard({ bill, supply }: { bill: Bill; supply: Supply })
 	const consumption = `${formatQuantity(bill.consumptionQty)} ${UNITS[supply.commodity]}`;
 
 	return (
-		<PressableCard onPress={() => router.push(`/bills/${bill.id}`)}>
+		<PressableCard onPress={() => router.navigate(`/bills/${bill.id}`)}>
 			<LinearGradient colors={BRAND_GRADIENT} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }}>
 				<View className="px-[18px] py-4">
 					<View className="mb-2 flex-row flex-wrap items-center justify-between gap-2">

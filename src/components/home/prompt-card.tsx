@@ -41,7 +41,7 @@ export function PromptCard({ supplies }: { supplies: Supply[] }) {
 					hasSeveralSites ? `${deadlineText}\n${getStreet(supply.address)}` : deadlineText
 				}
 				onPress={() =>
-					router.push(
+					router.navigate(
 						isSelfReading
 							? `/supplies/${supply.id}/self-reading`
 							: `/supplies/${supply.id}`

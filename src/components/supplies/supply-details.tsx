@@ -40,7 +40,7 @@ function SupplyLinks({ supply, selfReadings }: SupplyDetailsProps) {
 					leading={<IconCircle icon={Gauge} />}
 					title={t('supplies.selfReading.title')}
 					subtitle={selfReadingStatus}
-					onPress={() => router.push(`/supplies/${supply.id}/self-reading`)}
+					onPress={() => router.navigate(`/supplies/${supply.id}/self-reading`)}
 				/>
 			)}
 			<PressableRow

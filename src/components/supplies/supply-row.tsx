@@ -15,7 +15,7 @@ export function SupplyRow({ supply }: { supply: Supply }) {
 			leading={<CommodityIcon commodity={supply.commodity} />}
 			title={getStreet(supply.address)}
 			subtitle={`${formatPointCode(supply)} · ${t(`common.supplyStatus.${supply.status}`)}`}
-			onPress={() => router.push(`/supplies/${supply.id}`)}
+			onPress={() => router.navigate(`/supplies/${supply.id}`)}
 		/>
 	);
 }
