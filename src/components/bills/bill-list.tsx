@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -64,6 +65,7 @@ export function BillList({
 }: BillListProps) {
 	const listRef = useRef<FlashListRef<ListItem>>(null);
 
+	useScrollToTop(listRef);
 	useEffect(() => listRef.current?.scrollToTop(), [filters]);
 
 	function renderItem({ item }: { item: ListItem }) {

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { type ComponentRef, type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,11 +14,18 @@ type TabScreenProps = PropsWithChildren<HeaderProps & { subtitle?: ReactNode }>;
 
 /** A tab with scrolling content and pull to refresh. A list tab uses `TabHeader` directly. */
 export function TabScreen({ children, subtitle, ...header }: TabScreenProps) {
+	const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+	useScrollToTop(scrollViewRef);
+
 	return (
 		<View className="flex-1">
 			<TabHeader {...header} />
 			{subtitle && <View className="-mt-4 min-h-4 flex-row px-4">{subtitle}</View>}
-			<ScrollView refreshControl={<PullToRefresh />} contentContainerStyle={{ flexGrow: 1 }}>
+			<ScrollView
+				ref={scrollViewRef}
+				refreshControl={<PullToRefresh />}
+				contentContainerStyle={{ flexGrow: 1 }}
+			>
 				<View className="grow gap-3 px-4 pb-6">{children}</View>
 			</ScrollView>
 		</View>

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
 import { PullToRefresh } from '@/src/components/layout/pull-to-refresh';
@@ -38,8 +39,12 @@ function renderItem({ item }: { item: MessageListItem }) {
 type MessageListProps = { messages: InboxMessage[]; header: ReactElement; footer: ReactElement };
 
 export function MessageList({ messages, header, footer }: MessageListProps) {
+	const listRef = useRef<FlashListRef<MessageListItem>>(null);
+	useScrollToTop(listRef);
+
 	return (
 		<FlashList
+			ref={listRef}
 			data={buildMessageListItems(messages)}
 			renderItem={renderItem}
 			keyExtractor={(item) => (item.type === 'month' ? item.month : item.message.id)}
