@@ -1,17 +1,17 @@
 """Publishes rows of any kind, all or nothing: stage, merge, check, upsert, commit, announce."""
 
+import asyncio
 from collections.abc import Iterable
 from pathlib import Path
 from uuid import UUID
 
-import anyio
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from favilla.backoffice.backends import Backends
 from favilla.backoffice.errors import RejectedRowsError, RowError
 from favilla.backoffice.kinds.base import Kind
 from favilla.backoffice.limits import MAX_REPORTED_ERRORS
-from favilla.backoffice.pdf_storage import remove_unused_pdfs, store_pdf
+from favilla.backoffice.pdf_storage import copy_pdf, remove_unused_pdfs
 from favilla.backoffice.row_checks import find_failed_checks, resolve_repeated_keys
 from favilla.backoffice.rows import Row
 from favilla.backoffice.sql import acquire_publishing_lock, open_copy, run_sql, stream_chunks
@@ -144,7 +144,7 @@ async def _store_pdfs(session: AsyncSession, pdf_directory: Path) -> list[str]:
     """
     async for chunk in stream_chunks(session, query):
         for source_path, pdf_path, previous_path in chunk:
-            store_pdf(pdf_directory / pdf_path, await anyio.Path(source_path).read_bytes())
+            await asyncio.to_thread(copy_pdf, Path(source_path), pdf_directory / pdf_path)
             if previous_path not in (None, pdf_path):
                 replaced_paths.append(previous_path)
     return replaced_paths

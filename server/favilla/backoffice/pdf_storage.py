@@ -12,7 +12,7 @@ from typing import BinaryIO
 
 from favilla.backoffice.backends import Backends
 from favilla.backoffice.limits import MAX_PDF_BYTES
-from favilla.backoffice.sql import acquire_publishing_lock, run_sql
+from favilla.backoffice.sql import acquire_publishing_lock, run_sql, stream_chunks
 
 PDF_SIGNATURE = b"%PDF-"
 
@@ -29,6 +29,14 @@ def read_pdf(file: BinaryIO) -> bytes:
 
 def build_stored_name(content: bytes) -> str:
     return f"{hashlib.sha256(content).hexdigest()}.pdf"
+
+
+def copy_pdf(source_path: Path, path: Path) -> None:
+    """Store the file from which the name of `path` was built, unless it has changed since."""
+    content = source_path.read_bytes()
+    if build_stored_name(content) != path.name:
+        raise OSError(f"{source_path} changed during the import")
+    store_pdf(path, content)
 
 
 def store_pdf(path: Path, content: bytes) -> None:
@@ -57,3 +65,24 @@ async def remove_unused_pdfs(backends: Backends, pdf_paths: Collection[str]) -> 
         )
         for unused_path in set(pdf_paths).difference(result.scalars()):
             (backends.pdf_directory / unused_path).unlink(missing_ok=True)
+
+
+async def prune_pdfs(backends: Backends) -> int:
+    """Delete the files that an interrupted operation left behind, and return their number.
+
+    It visits only the supplies of this database, so the files of an unrelated one are safe.
+    """
+    query = """
+        SELECT supply.id::text, ARRAY(SELECT pdf_path FROM bill WHERE supply_id = supply.id)
+        FROM supply
+    """
+    deleted_count = 0
+    async with backends.database.open_session() as session:
+        await acquire_publishing_lock(session)
+        async for chunk in stream_chunks(session, query):
+            for supply_id, used_paths in chunk:
+                for path in (backends.pdf_directory / supply_id).glob("*"):
+                    if f"{supply_id}/{path.name}" not in used_paths:
+                        path.unlink()
+                        deleted_count += 1
+    return deleted_count

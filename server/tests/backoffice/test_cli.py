@@ -1,10 +1,12 @@
 import json
 from pathlib import Path
+from uuid import uuid4
 
 import pytest
 
 from dev.server.database import create_temporary_database
 from dev.server.processes import find_free_port
+from favilla.backoffice.pdf_storage import store_pdf
 from tests.backoffice.rows import BILL_HEADER, BILL_LINE, CUSTOMER_CODE, PDF, PDR, POD
 from tests.support import factories
 
@@ -125,6 +127,24 @@ async def test_import_of_a_changed_pdf_removes_the_old_file(import_csv, pdf_path
     await import_csv("bills", content)
 
     assert [path.read_bytes() for path in settings.pdf_directory.glob("*/*")] == [b"%PDF-2.0"]
+
+
+@pytest.mark.usefixtures("pdf_path")
+async def test_prune_keeps_the_pdf_of_a_bill(import_csv, run_cli, read_bill_pdf):
+    await import_csv("bills", f"{BILL_HEADER},pdf_file\n{BILL_LINE},E-1.pdf")
+
+    await run_cli("pdf", "prune")
+
+    assert await read_bill_pdf() == PDF
+
+
+async def test_prune_keeps_the_pdfs_of_another_database(run_cli, settings):
+    path = settings.pdf_directory / str(uuid4()) / "bill.pdf"
+    store_pdf(path, PDF)
+
+    await run_cli("pdf", "prune")
+
+    assert path.exists()
 
 
 async def test_pdf_is_uploaded_by_the_key_of_its_bill(import_csv, run_cli, pdf_path, read_bill_pdf):

@@ -1,4 +1,4 @@
-"""Imports in their own processes. The test holds a lock to stop them at a known step."""
+"""Imports in their own processes. A lock or a named pipe stops them at a known step."""
 
 import asyncio
 import os
@@ -6,8 +6,8 @@ import sys
 from pathlib import Path
 
 import pytest
-from sqlalchemy import text
 
+from dev.server.processes import wait_until
 from favilla.backoffice.sql import acquire_publishing_lock
 from tests.backoffice.rows import BILL_HEADER, BILL_LINE, PDF
 
@@ -22,9 +22,10 @@ BILL_COUNT = 200
 def start_import(supply, environment, tmp_path):
     (tmp_path / "bill.pdf").write_bytes(PDF)
 
-    async def start_import(numbers):
+    async def start_import(numbers, last_pdf_name="bill.pdf"):
         line = BILL_LINE.replace("2027-01-26", "2199-01-26")
         lines = [f"{line.replace('E-1', f'E-{number}')},bill.pdf" for number in numbers]
+        lines[-1] = lines[-1].replace("bill.pdf", last_pdf_name)
         path = tmp_path / f"from-{numbers[0]}.csv"
         path.write_text("\n".join([f"{BILL_HEADER},pdf_file", *lines]))
         return await asyncio.create_subprocess_exec(
@@ -43,20 +44,28 @@ async def wait_until_blocked(query, process_count):
 
 
 @pytest.fixture
-async def killed_import(start_import, session, query):
-    """Kill an import that has written its bills and messages, and is about to add the pushes."""
-    await session.exec(text("LOCK TABLE outbox"))
-    process = await start_import(range(BILL_COUNT))
-    await wait_until_blocked(query, 1)
+async def killed_import(start_import, settings, tmp_path):
+    """Kill an import that has written its rows and one PDF, and waits to read the last PDF."""
+    last_pdf = tmp_path / "last.pdf"
+    os.mkfifo(last_pdf)
+    process = await start_import(range(BILL_COUNT), last_pdf.name)
+    # The pipe delivers the PDF to the validation, and then nothing to the copy.
+    await asyncio.to_thread(last_pdf.write_bytes, PDF)
+    await asyncio.to_thread(wait_until, lambda: list(settings.pdf_directory.glob("*/*.pdf")))
     process.kill()
     await process.wait()
-    await session.rollback()
 
 
 @pytest.mark.usefixtures("killed_import")
-async def test_killed_import_leaves_no_row_pdf_or_push(query, settings):
+async def test_killed_import_leaves_no_row_or_push(query):
     assert await query(COUNTS) == [(0, 0, 0)]
-    assert list(settings.pdf_directory.iterdir()) == []
+
+
+@pytest.mark.usefixtures("killed_import")
+async def test_pdf_of_a_killed_import_is_pruned(run_cli, settings):
+    await run_cli("pdf", "prune")
+
+    assert list(settings.pdf_directory.glob("*/*")) == []
 
 
 @pytest.mark.usefixtures("killed_import")
@@ -88,5 +97,18 @@ async def test_import_that_fails_while_storing_pdfs_publishes_nothing(
     (settings.pdf_directory / str(supply.id)).write_text("a file where the directory belongs")
 
     process = await start_import(range(BILL_COUNT))
+
+    assert (await process.wait(), await query(COUNTS)) == (1, [(0, 0, 0)])
+
+
+async def test_pdf_that_changes_after_its_check_stops_the_import(
+    start_import, session, query, tmp_path
+):
+    await acquire_publishing_lock(session)
+    process = await start_import(range(BILL_COUNT))
+    await wait_until_blocked(query, 1)
+
+    (tmp_path / "bill.pdf").write_bytes(b"not a PDF")
+    await session.rollback()
 
     assert (await process.wait(), await query(COUNTS)) == (1, [(0, 0, 0)])

@@ -16,10 +16,10 @@ from favilla.backoffice.commands.runtime import (
 )
 from favilla.backoffice.csv_import.values import parse_month
 from favilla.backoffice.limits import MAX_YEAR, MIN_YEAR
-from favilla.backoffice.pdf_storage import read_pdf
+from favilla.backoffice.pdf_storage import prune_pdfs, read_pdf
 
 delete_app = typer.Typer(help="Delete a record that was published by mistake.")
-pdf_app = typer.Typer(help="Add, replace or delete the PDF of a bill.")
+pdf_app = typer.Typer(help="Add, replace or delete the PDFs of bills.")
 
 IssueYear = Annotated[int, typer.Argument(min=MIN_YEAR, max=MAX_YEAR)]
 
@@ -88,6 +88,12 @@ def delete_pdf(
     """Delete the PDF of a bill, and keep the bill."""
     _set_pdf((customer_code, point_code, number, issue_year), None)
     print_line(f"Deleted the PDF of bill {number}.")
+
+
+@pdf_app.command("prune")
+def delete_orphaned_pdfs() -> None:
+    """Delete the stored files that belong to no bill, such as those of a killed import."""
+    print_line(f"Deleted files: {run_operation(prune_pdfs)}.")
 
 
 def _set_pdf(bill_key: tuple[str, str, str, int], content: bytes | None) -> None:

@@ -6,7 +6,7 @@ from collections.abc import Collection, Iterator
 from contextlib import suppress
 from dataclasses import dataclass
 from functools import partial
-from itertools import filterfalse, islice
+from itertools import islice
 from pathlib import Path
 from typing import TextIO
 
@@ -15,7 +15,7 @@ import chardet
 from favilla.backoffice.limits import MAX_LINE_LENGTH
 
 ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "cp1252"]
-ENCODING_SAMPLE_LINES = 1_000
+SAMPLE_LINE_COUNT = 1_000
 DELIMITERS = ",;\t"
 MAX_HEADER_LINE = 20
 
@@ -35,7 +35,7 @@ class Table:
 def detect_encoding(path: Path) -> str:
     # Only the lines that are not ASCII are held in memory: the first accent may be anywhere.
     with path.open("rb") as file:
-        sample = b"".join(islice(filterfalse(bytes.isascii, file), ENCODING_SAMPLE_LINES))
+        sample = b"".join(islice((line for line in file if not line.isascii()), SAMPLE_LINE_COUNT))
     encoding = chardet.detect(sample, include_encodings=ENCODINGS)["encoding"]
     if encoding is None:
         raise UnreadableFileError("is not UTF-8 or Windows-1252 text; save it as CSV")
