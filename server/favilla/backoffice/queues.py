@@ -82,11 +82,10 @@ async def acknowledge_profile_edit(backends: Backends, edit_id: UUID) -> None:
         )
         if edit is None:
             raise NotFoundError(f"profile edit {edit_id} is not pending")
-        await session.exec(
-            update(Profile)
-            .filter_by(account_id=edit.account_id)
-            .values({edit.field.value: edit.value, "updated_at": edit.edited_at})
-        )
+        profile = await session.get_one(Profile, edit.account_id)
+        field = edit.field.value
+        profile.replaced_values = {field: getattr(profile, field)} | profile.replaced_values
+        profile.sqlmodel_update({field: edit.value, "updated_at": edit.edited_at})
         await session.commit()
 
 

@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, Column, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
 from favilla.core.tables import Table, default_field, enum_field, id_field, now_field
@@ -70,6 +71,11 @@ class Profile(Table, table=True):
     email: str
     postal_address: str
     updated_at: datetime = now_field()
+    # By field, the published values that acknowledged edits have replaced and no import has sent
+    # since. Completing a deletion restores them.
+    replaced_values: dict[str, str | None] = Field(
+        default_factory=dict, sa_column=Column(JSONB, nullable=False, server_default="{}")
+    )
 
 
 class ProfileEdit(Table, table=True):

@@ -57,7 +57,7 @@ def complete_deletion(customer_code: CodeArgument) -> None:
 
 @customers_app.command("unlink")
 def unlink_login(customer_code: CodeArgument) -> None:
-    """Remove the login with its sessions, push tokens and pending edits, and block registration."""
+    """Remove the login with its pending edits and self readings, and block registration."""
     run_operation(lambda backends: logins.unlink_login(backends, customer_code))
     print_line(f"Unlinked customer {customer_code}. Registration is blocked.")
 

@@ -64,7 +64,7 @@ async def complete_deletion(customer_code: CustomerCodePath, backends: BackendsD
 
 @router.post("/customers/{customerCode}/unlink", status_code=204, responses=NOT_FOUND)
 async def unlink_login(customer_code: CustomerCodePath, backends: BackendsDep) -> None:
-    """Remove the login with its sessions, push tokens and pending edits, and block registration."""
+    """Remove the login with its pending edits and self readings, and block registration."""
     await logins.unlink_login(backends, customer_code)
 
 

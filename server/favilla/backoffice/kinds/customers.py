@@ -17,7 +17,11 @@ CUSTOMERS = Kind(
     merge_query=f"""
         SELECT row_number, fields->>'customer_code' AS customer_code, account.id AS account_id,
             account AS stored, jsonb_populate_record(account, fields) AS merged,
-            profile AS stored_profile, jsonb_populate_record(profile, fields) AS merged_profile
+            profile AS stored_profile,
+            jsonb_populate_record(profile, fields || jsonb_build_object(
+                'replaced_values',
+                coalesce(profile.replaced_values - ARRAY(SELECT jsonb_object_keys(fields)), '{{}}')
+            )) AS merged_profile
         FROM staged_row
         {JOIN_ACCOUNT}
         LEFT JOIN profile ON profile.account_id = account.id
@@ -44,6 +48,12 @@ CUSTOMERS = Kind(
     ],
     upserts=[
         build_upsert(Account, CustomerRow),
-        build_upsert(Profile, CustomerRow, "merged_profile", updated_at="now()"),
+        build_upsert(
+            Profile,
+            CustomerRow,
+            "merged_profile",
+            replaced_values="(merged_profile).replaced_values",
+            updated_at="now()",
+        ),
     ],
 )
