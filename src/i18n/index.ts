@@ -5,6 +5,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
 import { it } from './it';
+import { addItalianArticle } from './italian-articles';
 
 declare module 'i18next' {
 	interface CustomTypeOptions {
@@ -21,3 +22,4 @@ export const i18n = createInstance({
 });
 
 void i18n.use(initReactI18next).init();
+i18n.services.formatter?.add('article', addItalianArticle);

@@ -141,7 +141,7 @@ test('a comparison names its base, unequal periods and estimates', async () => {
 		'€8.60 less than the previous bill, mostly because the unit price fell',
 		'From €0.341/kWh to €0.320/kWh',
 		'The periods differ in length: 61 days against 31.',
-		'This rests on estimated usage, which a later bill may correct.',
+		'This is based on estimated usage, which a later bill may correct.',
 	]) {
 		expect(screen.getByText(text)).toBeOnTheScreen();
 	}

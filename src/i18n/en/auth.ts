@@ -5,12 +5,12 @@ export const auth = {
 	signIn: {
 		tagline: 'Your electricity and gas, in one place.',
 		submit: 'Sign in',
-		firstTime: 'First time here? Keep a bill at hand.',
+		firstTime: 'First time here? All you need is a bill.',
 	},
 	register: {
 		title: 'Create account',
-		billSection: 'Take any bill',
-		billHint: 'Your customer code is at the top of the first page.',
+		billSection: 'Find any of your bills',
+		billHint: 'It is at the top of the first page.',
 		signInSection: 'Choose how to sign in',
 		customerCode: 'Customer code',
 		taxId: 'Tax code or VAT number',
@@ -25,7 +25,7 @@ export const auth = {
 		submit: 'Send link',
 		sentTitle: 'Check your inbox',
 		sentMessage:
-			'If {{email}} has a Favilla account, the link is on its way. It works for 30 minutes. Look in your spam folder too.',
+			'If {{email}} has a Favilla account, the link is on its way. It is valid for 30 minutes. Look in your spam folder too.',
 		backToSignIn: 'Back to Sign in',
 	},
 };

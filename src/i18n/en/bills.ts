@@ -23,7 +23,7 @@ export const bills = {
 	},
 	noMatch: {
 		title: 'No matching bills',
-		message: 'No bill matches the filters you chose.',
+		message: 'Try changing or removing a filter.',
 		action: 'Clear filters',
 	},
 	unknown: {
@@ -96,7 +96,7 @@ export const bills = {
 			upcoming: 'The amount is taken from your bank account. You do not need to do anything.',
 			unconfirmedTitle: 'Direct debit not confirmed yet',
 			unconfirmed:
-				'It was planned for {{date}}, and banks can take a few days to confirm. Check your account before paying another way.',
+				'It was scheduled for {{date}}, and banks can take a few days to confirm. Check your account before paying another way.',
 			refused: 'My bank refused the debit',
 		},
 	},
@@ -168,7 +168,7 @@ export const bills = {
 		periodsDiffer_one: 'The periods differ in length: 1 day against {{baseDayCount}}.',
 		periodsDiffer_other:
 			'The periods differ in length: {{count}} days against {{baseDayCount}}.',
-		estimated: 'This rests on estimated usage, which a later bill may correct.',
+		estimated: 'This is based on estimated usage, which a later bill may correct.',
 		comparedWith: 'Compared with {{period}}',
 	},
 	export: {

@@ -43,7 +43,7 @@ export const profile = {
 	},
 	signInEmail: {
 		title: 'Sign-in e-mail',
-		introduction: 'You sign in with {{email}}. We will tell that address about the change.',
+		introduction: 'You sign in with {{email}}. We will confirm the change to that address.',
 		new: 'New e-mail',
 		saved: 'Sign-in e-mail changed',
 	},

@@ -51,8 +51,7 @@ export const supplies = {
 			title: 'No reading needed',
 			message: 'You do not have to send meter readings for this supply.',
 		},
-		instructions:
-			'It keeps your next bill from being estimated. Copy only the digits before the comma.',
+		instructions: 'This avoids an estimated bill. Copy only the digits before the comma.',
 		field: 'Meter reading in {{unit}}',
 		tapToType: 'Tap the meter and type the digits',
 		usage: '{{quantity}} since the last reading',

@@ -3,22 +3,23 @@ import type { en } from '../en';
 export const auth: typeof en.auth = {
 	email: 'E-mail',
 	password: 'Password',
-	newPasswordHint: 'Almeno {{minLength}} caratteri. Va bene anche qualche parola a caso.',
+	newPasswordHint:
+		'Almeno {{minLength}} caratteri. Prova con tre o quattro parole slegate tra loro.',
 	signIn: {
 		tagline: 'Luce e gas, in un’unica app.',
 		submit: 'Accedi',
-		firstTime: 'È la prima volta? Tieni a portata di mano una bolletta.',
+		firstTime: 'Primo accesso? Ti basta una bolletta.',
 	},
 	register: {
-		title: 'Registrati',
+		title: 'Crea un account',
 		billSection: 'Prendi una bolletta',
-		billHint: 'Trovi il codice cliente in alto, nella prima pagina.',
+		billHint: 'Lo trovi in alto, nella prima pagina.',
 		signInSection: 'Scegli come accedere',
 		customerCode: 'Codice cliente',
 		taxId: 'Codice fiscale o partita IVA',
 		taxIdHint: 'Dell’intestatario, come riportato in bolletta.',
 		noMatch: 'Non corrisponde al codice cliente. Controllali entrambi in bolletta.',
-		submit: 'Crea account',
+		submit: 'Crea l’account',
 	},
 	forgotPassword: {
 		title: 'Password dimenticata',
@@ -27,7 +28,7 @@ export const auth: typeof en.auth = {
 		submit: 'Invia il link',
 		sentTitle: 'Controlla la posta',
 		sentMessage:
-			'Se {{email}} ha un account Favilla, il link è in arrivo e vale 30 minuti. Controlla anche lo spam.',
+			'Se esiste un account Favilla per {{email}}, il link è in arrivo e vale 30 minuti. Guarda anche nello spam.',
 		backToSignIn: 'Torna all’accesso',
 	},
 };

@@ -1,19 +1,18 @@
 import type { en } from '../en';
 
-// No article precedes a date, because it would vary with the day: "il 7", "l'8".
 export const bills: typeof en.bills = {
 	latest: 'Ultima bolletta',
 	leftToPay: '{{amount}} ancora da pagare',
 	due: {
-		upcoming_one: 'Scadenza {{date}} · domani',
-		upcoming_other: 'Scadenza {{date}} · tra\u00A0{{count}}\u00A0giorni',
+		upcoming_one: 'Scade {{date, article}} · domani',
+		upcoming_other: 'Scade {{date, article}} · tra\u00A0{{count}}\u00A0giorni',
 		today: 'Scade oggi',
-		late_one: 'Scadenza {{date}} · ieri',
-		late_other: 'Scadenza {{date}} · {{count}}\u00A0giorni\u00A0fa',
+		late_one: 'Scaduta {{date, article}} · ieri',
+		late_other: 'Scaduta {{date, article}} · {{count}}\u00A0giorni\u00A0fa',
 		settled: 'Scadenza {{date}}',
-		issued: 'Emessa in data {{date}}',
-		paid: 'Pagata in data {{date}}',
-		debit: 'Addebito in conto: {{date}}',
+		issued: 'Emessa {{date, article}}',
+		paid: 'Pagata {{date, article}}',
+		debit: 'Addebito in conto {{date, article}}',
 	},
 	title: 'Bolletta',
 	titleWithNumber: 'Bolletta {{number}}',
@@ -25,8 +24,8 @@ export const bills: typeof en.bills = {
 		message: 'Troverai qui la tua prima bolletta appena sarà emessa.',
 	},
 	noMatch: {
-		title: 'Nessun risultato',
-		message: 'Nessuna bolletta corrisponde ai filtri che hai scelto.',
+		title: 'Nessuna bolletta trovata',
+		message: 'Prova a cambiare o a togliere qualche filtro.',
 		action: 'Azzera i filtri',
 	},
 	unknown: {
@@ -36,7 +35,7 @@ export const bills: typeof en.bills = {
 	},
 	older: {
 		offline: 'Per le bollette meno recenti serve una connessione.',
-		failed: 'Non siamo riusciti a caricare le bollette meno recenti.',
+		failed: 'Non è stato possibile caricare le bollette meno recenti.',
 	},
 	filters: {
 		commodity: 'Tipo di bolletta',
@@ -82,7 +81,7 @@ export const bills: typeof en.bills = {
 			title: 'pagoPA',
 			summary: 'Codice QR e codice avviso',
 			qrCode: 'Codice QR pagoPA',
-			hint: 'Mostralo in tabaccheria o in posta, oppure copia i codici nell’app della tua banca.',
+			hint: 'Mostralo in tabaccheria o alle Poste, oppure copia i codici nell’app della tua banca.',
 			noticeNumber: 'Codice avviso',
 			creditorCode: 'Codice fiscale ente creditore',
 		},
@@ -99,13 +98,13 @@ export const bills: typeof en.bills = {
 			upcoming: 'L’importo sarà addebitato sul tuo conto. Non devi fare nulla.',
 			unconfirmedTitle: 'Addebito non ancora confermato',
 			unconfirmed:
-				'Era previsto in data {{date}} e la conferma della banca può richiedere qualche giorno. Controlla il conto prima di pagare in altro modo.',
+				'Era previsto per {{date, article}} e la conferma della banca può richiedere qualche giorno. Controlla il conto prima di pagare in altro modo.',
 			refused: 'La banca ha respinto l’addebito',
 		},
 	},
 	breakdown: {
-		title: 'Che cosa stai pagando',
-		beforeDeductions: '{{amount}} di addebiti, prima di sconti e rimborsi',
+		title: 'Cosa stai pagando',
+		beforeDeductions: '{{amount}} al lordo di sconti e rimborsi',
 	},
 	lines: {
 		consumption: {
@@ -140,13 +139,13 @@ export const bills: typeof en.bills = {
 	change: {
 		title: 'Perché è cambiata',
 		lastYear: {
-			more: '{{amount}} in più dell’anno scorso, {{cause}}',
-			less: '{{amount}} in meno dell’anno scorso, {{cause}}',
+			more: '{{amount}} in più rispetto all’anno scorso, {{cause}}',
+			less: '{{amount}} in meno rispetto all’anno scorso, {{cause}}',
 			same: 'Lo stesso importo dell’anno scorso',
 		},
 		previousBill: {
-			more: '{{amount}} in più della bolletta precedente, {{cause}}',
-			less: '{{amount}} in meno della bolletta precedente, {{cause}}',
+			more: '{{amount}} in più rispetto alla bolletta precedente, {{cause}}',
+			less: '{{amount}} in meno rispetto alla bolletta precedente, {{cause}}',
 			same: 'Lo stesso importo della bolletta precedente',
 		},
 		cause: {
@@ -169,7 +168,8 @@ export const bills: typeof en.bills = {
 		periodsDiffer_one: 'I periodi hanno durata diversa: 1 giorno contro {{baseDayCount}}.',
 		periodsDiffer_other:
 			'I periodi hanno durata diversa: {{count}} giorni contro {{baseDayCount}}.',
-		estimated: 'Il confronto usa consumi stimati, che una bolletta successiva può correggere.',
+		estimated:
+			'Il confronto si basa su consumi stimati, che una bolletta successiva può correggere.',
 		comparedWith: 'Confronto: {{period}}',
 	},
 	export: {

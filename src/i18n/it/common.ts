@@ -12,11 +12,11 @@ export const common: typeof en.common = {
 	showPassword: 'Mostra password',
 	hidePassword: 'Nascondi password',
 	offline: 'Offline',
-	offlineSince: 'Offline – ultimo aggiornamento: {{time}}',
+	offlineSince: 'Offline – aggiornato {{time, article}}',
 	loadFailed: 'Caricamento non riuscito',
 	refreshFailed: 'Aggiornamento non riuscito',
 	estimated: 'stima',
-	updatedAt: 'Aggiornamento: {{time}}',
+	updatedAt: 'Aggiornato {{time, article}}',
 	tabs: {
 		home: 'Home',
 		bills: 'Bollette',

@@ -6,7 +6,7 @@ export const consumption: typeof en.consumption = {
 		name: 'Fornitura',
 		label: '{{pointCode}} · {{position}} di {{total}}',
 	},
-	closedOn: 'Cessata in data {{date}}',
+	closedOn: 'Cessata {{date, article}}',
 	unitTabs: 'Consumo o spesa',
 	euro: 'Euro',
 	rangeTabs: 'Mesi visualizzati',
@@ -16,10 +16,10 @@ export const consumption: typeof en.consumption = {
 	chart: {
 		label: 'Grafico mensile',
 		average: 'Media {{value}}',
-		lastYear: 'Anno prima',
+		lastYear: 'Anno precedente',
 		partial: 'parziale',
 		estimated: 'stima',
-		lastYearValue: 'anno prima {{value}}',
+		lastYearValue: 'anno precedente {{value}}',
 		thousands: '{{value}}k',
 	},
 	missing: { usage: 'Nessuna lettura', cost: 'Nessun dato' },
@@ -28,7 +28,7 @@ export const consumption: typeof en.consumption = {
 	savings: {
 		saved: 'Hai risparmiato {{quantity}}',
 		usedMore: 'Hai consumato {{quantity}} in più',
-		same: 'Come l’anno prima',
+		same: 'Come l’anno precedente',
 		noHistory: 'Storico insufficiente',
 		noHistoryHint: 'Per calcolare il risparmio serve la lettura di {{month}}.',
 		base: 'Confronto con {{month}}',
@@ -46,7 +46,7 @@ export const consumption: typeof en.consumption = {
 		explanation:
 			'Ogni bolletta, imposte e accrediti compresi, è ripartita in parti uguali sui giorni a cui si riferisce. Un mese si completa quando arrivano le sue bollette.',
 		loading: 'Caricamento delle bollette dei mesi precedenti…',
-		offline: 'Per la spesa di {{month}} e dei mesi precedenti serve la connessione.',
+		offline: 'Per la spesa di {{month}} e dei mesi precedenti serve una connessione.',
 		unavailable: 'Non è stato possibile caricare la spesa di {{month}} e dei mesi precedenti.',
 	},
 	compare: {
@@ -57,7 +57,7 @@ export const consumption: typeof en.consumption = {
 		nextYear: 'Anno successivo',
 		more: '{{value}} in più di {{month}}',
 		less: '{{value}} in meno di {{month}}',
-		same: 'Nessuna differenza con {{month}}',
+		same: 'Come nel mese di {{month}}',
 	},
 	yearToDate: {
 		title: 'Da inizio anno',
@@ -85,6 +85,6 @@ export const consumption: typeof en.consumption = {
 			title: 'Nessuna lettura',
 			message: 'La fornitura è cessata e non risultano letture.',
 		},
-		action: 'Vedi i costi mensili',
+		action: 'Vedi la spesa mensile',
 	},
 };

@@ -1,10 +1,10 @@
 import type { en } from '../en';
 
 export const errors: typeof en.errors = {
-	timeout: 'Favilla ci sta mettendo troppo a rispondere. Riprova tra poco.',
+	timeout: 'La risposta sta richiedendo troppo tempo. Riprova tra poco.',
 	unreachable: 'Non riusciamo a raggiungere Favilla. Controlla la connessione e riprova.',
-	service_unavailable: 'Il servizio non è al momento disponibile. Riprova tra qualche minuto.',
-	internal_error: 'Si è verificato un problema da parte nostra. Riprova.',
+	service_unavailable: 'Servizio momentaneamente non disponibile. Riprova tra qualche minuto.',
+	internal_error: 'Abbiamo avuto un problema tecnico. Riprova.',
 	unauthorized: 'La sessione è scaduta. Accedi di nuovo.',
 	invalid_credentials: 'E-mail o password non corretti.',
 	not_found: 'Questo contenuto non è più disponibile.',
@@ -29,7 +29,7 @@ export const errors: typeof en.errors = {
 		too_common: 'Questa password è troppo facile da indovinare. Scegline un’altra.',
 		incorrect: 'La password non è corretta.',
 		already_in_use: 'Questo dato è già in uso.',
-		no_match: 'Il dato non corrisponde a quelli in nostro possesso.',
+		no_match: 'Questo dato non ci risulta.',
 		below_last_reading: 'Il valore è inferiore all’ultima lettura.',
 	},
 	formats: {

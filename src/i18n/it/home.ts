@@ -25,19 +25,19 @@ export const home: typeof en.home = {
 		noReadingsHint: 'Il primo mese comparirà qui.',
 	},
 	closedSite: {
-		title: 'Nessuna fornitura attiva qui',
-		message: 'Bollette e consumi passati restano disponibili.',
+		title: 'Nessuna fornitura attiva',
+		message: 'Bollette e consumi di questo indirizzo restano disponibili.',
 	},
 	prompts: {
 		selfReading: {
 			electricity: 'Invia l’autolettura della luce',
 			gas: 'Invia l’autolettura del gas',
-			deadline: 'Ultimo giorno: {{date}}',
+			deadline: 'Entro {{date, article}}, per evitare una stima',
 		},
 		priceEnd: {
 			electricity: 'Prezzo della luce in scadenza',
 			gas: 'Prezzo del gas in scadenza',
-			deadline: 'Ultimo giorno: {{date}}',
+			deadline: 'Scade {{date, article}}',
 		},
 	},
 	unreadMessages_zero: 'Nessun messaggio da leggere',

@@ -9,8 +9,8 @@ export const notifications: typeof en.notifications = {
 		reminder: 'Promemoria delle scadenze',
 	},
 	prompt: {
-		title: 'Non perdere una bolletta',
-		message: 'Ti avvisiamo quando arriva una bolletta, una lettura o un avviso importante.',
+		title: 'Non perderti nessuna bolletta',
+		message: 'Ti avvisiamo di nuove bollette, letture e comunicazioni importanti.',
 		dismiss: 'Non ora',
 	},
 	permission: {
@@ -25,9 +25,9 @@ export const notifications: typeof en.notifications = {
 		firesAt: '{{date}} alle 09:00',
 		tooLate: 'La scadenza è troppo vicina per un promemoria',
 		pastDue: 'La scadenza è già passata',
-		limit: 'Hai già {{limit}} promemoria. Disattivane prima uno.',
+		limit: 'Hai già {{limit}} promemoria. Disattivane uno per aggiungere questo.',
 		failed: 'Non è stato possibile modificare il promemoria. Riprova.',
 		notificationTitle: 'Bolletta in scadenza',
-		notificationBody: 'Bolletta {{number}}, scadenza: {{date}}.',
+		notificationBody: 'La bolletta {{number}} scade {{date, article}}.',
 	},
 };

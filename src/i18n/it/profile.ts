@@ -3,7 +3,7 @@ import type { en } from '../en';
 export const profile: typeof en.profile = {
 	customerCode: 'Codice cliente {{code}}',
 	saved: 'Modifiche salvate',
-	offlineHint: 'Potrai salvare quando torni online.',
+	offlineHint: 'Potrai salvare quando tornerai online.',
 	account: 'Account',
 	version: 'Favilla {{version}}',
 	personal: {
@@ -21,10 +21,10 @@ export const profile: typeof en.profile = {
 	},
 	contact: {
 		title: 'Recapiti',
-		introduction: 'Li usiamo per contattarti su bollette e forniture.',
+		introduction: 'Li usiamo per le comunicazioni su bollette e forniture.',
 		phone: 'Telefono',
 		email: 'E-mail di contatto',
-		emailHint: 'Non cambia l’e-mail con cui accedi.',
+		emailHint: 'L’e-mail con cui accedi resta la stessa.',
 		postalAddress: 'Indirizzo postale',
 	},
 	supplies: { title: 'Forniture', showAll: 'Mostra tutte le {{supplyCount}} forniture' },
@@ -45,7 +45,8 @@ export const profile: typeof en.profile = {
 	},
 	signInEmail: {
 		title: 'E-mail di accesso',
-		introduction: 'Ora accedi con {{email}}. Avviseremo questo indirizzo della modifica.',
+		introduction:
+			'Attualmente accedi con {{email}}. Ti confermeremo la modifica a questo indirizzo.',
 		new: 'Nuova e-mail',
 		saved: 'E-mail di accesso modificata',
 	},
@@ -67,6 +68,6 @@ export const profile: typeof en.profile = {
 		confirm: 'Invia la richiesta',
 		received: 'Richiesta ricevuta',
 		receivedMessage:
-			'Data di invio: {{date}}. Puoi usare Favilla finché non completiamo la cancellazione.',
+			'L’hai inviata {{date, article}}. Puoi usare Favilla finché non completiamo la cancellazione.',
 	},
 };

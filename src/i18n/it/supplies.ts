@@ -19,11 +19,11 @@ export const supplies: typeof en.supplies = {
 		tariff: 'Offerta',
 		priceEnds: 'Scadenza prezzo',
 		priceEnded: 'Prezzo scaduto',
-		startDate: 'Data di inizio',
-		endDate: 'Data di fine',
+		startDate: 'Attivazione',
+		endDate: 'Cessazione',
 		seeConsumption: 'Vedi i consumi',
 		priceEnding: {
-			title: 'Prezzo in scadenza: {{date}}',
+			title: 'Il tuo prezzo scade {{date, article}}',
 			message:
 				'Dopo questa data la fornitura continua, ma le condizioni economiche possono cambiare.',
 		},
@@ -39,17 +39,18 @@ export const supplies: typeof en.supplies = {
 				'Per prima cosa apri porte e finestre. Non usare interruttori né fiamme. Poi esci e chiama da fuori.',
 		},
 		call: 'Chiama {{phone}}',
-		cannotCall: 'Questo dispositivo non può telefonare. Componi {{phone}} da un telefono.',
+		cannotCall:
+			'Questo dispositivo non può telefonare. Componi il numero {{phone}} da un telefono.',
 	},
 	selfReading: {
 		title: 'Autolettura',
 		status: {
-			upcoming: 'Prossima autolettura: {{from}} – {{to}}',
-			open: 'Da inviare entro: {{to}}',
+			upcoming: 'Prossima autolettura tra {{from, article}} e {{to, article}}',
+			open: 'Inviala entro {{to, article}}',
 			sent: 'Inviata per questo periodo',
-			ended: 'Periodo di invio concluso ({{to}})',
+			ended: 'Il periodo di invio è terminato {{to, article}}',
 		},
-		outsideWindow: 'Ti avviseremo nella Home quando potrai inviare la prossima.',
+		outsideWindow: 'Troverai un avviso nella Home quando potrai inviare la prossima.',
 		notNeeded: {
 			title: 'Autolettura non necessaria',
 			message: 'Per questa fornitura non devi comunicare la lettura del contatore.',
@@ -75,11 +76,10 @@ export const supplies: typeof en.supplies = {
 		},
 		sentToast: 'Autolettura inviata',
 		sent: {
-			title: 'Abbiamo ricevuto la tua lettura',
-			message:
-				'Hai sbagliato? Puoi correggerla finché il periodo è aperto ({{from}} – {{to}}).',
+			title: 'Autolettura ricevuta',
+			message: 'Hai sbagliato? Puoi correggerla entro {{to, article}}.',
 		},
-		correct: 'Correggi la lettura',
+		correct: 'Correggi l’autolettura',
 		history: {
 			title: 'Storico',
 			sent: 'Inviata',
