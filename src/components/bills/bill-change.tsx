@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
-import Equal from 'lucide-react-native/icons/equal';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Unit } from '@/src/api/generated';
+import { getDirection, TREND_STYLES } from '@/src/components/consumption/trend';
 import { RowGroup } from '@/src/components/ui/card';
 import { IconCircle } from '@/src/components/ui/icon';
 import { PressableRow } from '@/src/components/ui/row';
@@ -26,17 +24,6 @@ import { useFormatters } from '@/src/hooks/use-language';
 
 import { ReceiptRow } from './receipt-row';
 
-const DIRECTIONS = {
-	more: { icon: TrendingUp, tone: 'warning', color: 'warning' },
-	less: { icon: TrendingDown, tone: 'success', color: 'success' },
-	same: { icon: Equal, tone: 'neutral', color: 'muted' },
-} as const;
-
-function getDirection(cents: number): keyof typeof DIRECTIONS {
-	if (cents === 0) return 'same';
-	return cents > 0 ? 'more' : 'less';
-}
-
 type ComparisonProps = { comparison: BillComparison; unit: Unit };
 
 function ChangeHeadline({ comparison, unit }: ComparisonProps) {
@@ -44,7 +31,7 @@ function ChangeHeadline({ comparison, unit }: ComparisonProps) {
 	const { formatMoney, formatQuantity } = useFormatters();
 	const { baseKind, base, current, differenceCents, mainCause, isEstimated } = comparison;
 	const direction = getDirection(differenceCents);
-	const { icon, tone } = DIRECTIONS[direction];
+	const { icon, tone } = TREND_STYLES[direction];
 	const quantityDifference = Math.abs(current.bill.consumptionQty - base.bill.consumptionQty);
 	const cause =
 		mainCause &&
@@ -107,7 +94,7 @@ function ChangeCard({ comparison, unit }: ComparisonProps) {
 					title={t(`bills.change.part.${cause}`)}
 					description={descriptions[cause]}
 					amount={`${parts[cause] > 0 ? '+' : ''}${formatMoney(parts[cause])}`}
-					amountColor={DIRECTIONS[getDirection(parts[cause])].color}
+					amountColor={TREND_STYLES[getDirection(parts[cause])].color}
 				/>
 			))}
 			<PressableRow

@@ -16,6 +16,7 @@ import { useFormatters } from '@/src/hooks/use-language';
 import { useSeriesWording } from '@/src/hooks/use-series-wording';
 import { useToday } from '@/src/hooks/use-today';
 import { useColors } from '@/src/theme/theme-context';
+import { capitalize } from '@/src/utils/formatters';
 
 import { AVERAGE_LINE_PROPS } from './bar-chart';
 import { BarMark } from './bar-mark';
@@ -101,11 +102,15 @@ export function ChartLegend({ bars, average, unit, commodity, receivedAt }: Char
 					/>
 				)}
 				{variants.includes('estimated') && (
-					<BarItem label={t('common.estimated')} variant="estimated" color={color} />
+					<BarItem
+						label={capitalize(t('consumption.chart.estimated'))}
+						variant="estimated"
+						color={color}
+					/>
 				)}
 				{variants.includes('partial') && (
 					<BarItem
-						label={t('consumption.chart.partial')}
+						label={capitalize(t('consumption.chart.partial'))}
 						variant="partial"
 						color={color}
 					/>

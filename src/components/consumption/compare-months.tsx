@@ -20,13 +20,9 @@ import { capitalize } from '@/src/utils/formatters';
 
 import { MonthGrid } from './month-grid';
 import { PercentChange } from './percent-change';
+import { getDirection } from './trend';
 
 const FIELDS = ['month', 'baseMonth'] as const satisfies (keyof MonthPair)[];
-
-function getDirection(difference: number) {
-	if (difference === 0) return 'same';
-	return difference > 0 ? 'more' : 'less';
-}
 
 type MonthPairPickerProps = { series: Series; unit: SeriesUnit; initialPair: MonthPair };
 

@@ -1,9 +1,7 @@
-import PlugZap from 'lucide-react-native/icons/plug-zap';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Reading } from '@/src/api/generated';
-import { EmptyState } from '@/src/components/ui/empty-state';
+import { NoSuppliesState } from '@/src/components/supplies/no-supplies-state';
 import type { RangeLength } from '@/src/domain/consumption-range';
 import { useSelectedSupply } from '@/src/hooks/use-selected-supply';
 
@@ -11,18 +9,11 @@ import { SupplyConsumption } from './supply-consumption';
 import { SupplyTabs } from './supply-tabs';
 
 export function ConsumptionContent({ readings }: { readings: readonly Reading[] }) {
-	const { t } = useTranslation();
 	const { site, supply, selectSupply } = useSelectedSupply();
 	const [rangeLength, setRangeLength] = useState<RangeLength>(6);
 
 	if (!site || !supply) {
-		return (
-			<EmptyState
-				icon={PlugZap}
-				title={t('home.noSupplies.title')}
-				message={t('home.noSupplies.message')}
-			/>
-		);
+		return <NoSuppliesState />;
 	}
 
 	return (

@@ -1,6 +1,3 @@
-import Minus from 'lucide-react-native/icons/minus';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,15 +5,11 @@ import { Icon } from '@/src/components/ui/icon';
 import { Text } from '@/src/components/ui/text';
 import { useFormatters } from '@/src/hooks/use-language';
 
+import { getDirection, TREND_STYLES } from './trend';
+
 const ICON_SIZES = { caption: 14, subtitle: 18 };
 /** A longer percentage fits half of a narrow phone only in the small size. */
 const MAX_LARGE_PERCENT = 1000;
-
-function getAppearance(percent: number) {
-	if (percent > 0) return { icon: TrendingUp, color: 'warning' } as const;
-	if (percent < 0) return { icon: TrendingDown, color: 'success' } as const;
-	return { icon: Minus, color: 'muted' } as const;
-}
 
 type PercentChangeProps = {
 	percent: number | null;
@@ -32,7 +25,7 @@ export function PercentChange({
 }: PercentChangeProps) {
 	const { t } = useTranslation();
 	const { formatPercentChange } = useFormatters();
-	const { icon, color } = getAppearance(percent ?? 0);
+	const { icon, color } = TREND_STYLES[getDirection(percent ?? 0)];
 	const size = Math.abs(percent ?? 0) < MAX_LARGE_PERCENT ? variant : 'caption';
 
 	return (

@@ -1,10 +1,9 @@
-import PlugZap from 'lucide-react-native/icons/plug-zap';
 import { useTranslation } from 'react-i18next';
 
 import type { Bill, Reading, Supply } from '@/src/api/generated';
 import { PAGE_SIZE } from '@/src/api/pagination';
 import { LatestBillCard } from '@/src/components/bills/latest-bill-card';
-import { EmptyState } from '@/src/components/ui/empty-state';
+import { NoSuppliesState } from '@/src/components/supplies/no-supplies-state';
 import { Text } from '@/src/components/ui/text';
 import { getLatestReceivedAt } from '@/src/domain/consumption-series';
 import { findLatestBill, summarizePayments } from '@/src/domain/home';
@@ -36,11 +35,7 @@ export function HomeContent({ supplies, bills, hasOlderBills, readings }: HomeCo
 	if (!site) {
 		return (
 			<>
-				<EmptyState
-					icon={PlugZap}
-					title={t('home.noSupplies.title')}
-					message={t('home.noSupplies.message')}
-				/>
+				<NoSuppliesState />
 				<MessagesCard />
 			</>
 		);
