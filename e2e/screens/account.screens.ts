@@ -1,14 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
-import demoAccounts from '@/dev/demo-accounts.json' with { type: 'json' };
-
 import { API_URL } from '../support/addresses';
 import { PASSWORD } from '../support/back-office';
 import { launchSignedIn } from '../support/fixtures';
 import { getField, submitForm } from '../support/forms';
-import { captureScreens } from '../support/screens';
+import { captureScreens, DEMO_LOGINS } from '../support/screens';
 
-const { password } = demoAccounts;
 const PROFILE_URL = `${API_URL}/profile`;
 const FULL_PROFILE = { height: 1400 };
 
@@ -64,7 +61,7 @@ captureScreens('Forgot password', async ({ page, strings: { auth }, capture }) =
 captureScreens('Profile, in each state', async ({ page, strings, capture }) => {
 	const { common, profile } = strings;
 	await page.route(PROFILE_URL, () => {});
-	await launchSignedIn(page, { ...demoAccounts.household, password }, '/profile');
+	await launchSignedIn(page, DEMO_LOGINS.household, '/profile');
 	await expect(page.getByRole('progressbar')).toBeVisible();
 	await capture('profile-loading');
 
@@ -95,7 +92,7 @@ captureScreens('Profile, in each state', async ({ page, strings, capture }) => {
 
 captureScreens('Profile forms', async ({ page, strings, capture }) => {
 	const { common, errors, profile } = strings;
-	await launchSignedIn(page, { ...demoAccounts.business, password }, '/profile');
+	await launchSignedIn(page, DEMO_LOGINS.business, '/profile');
 
 	for (const name of ['personal', 'company', 'signInEmail', 'password'] as const) {
 		await pressButton(page, profile[name].title);
@@ -166,4 +163,21 @@ captureScreens('An unknown route', async ({ page, strings, capture }) => {
 	await page.goto('/no-such-route');
 	await expect(page.getByText(strings.common.notFound.title)).toBeVisible();
 	await capture('not-found');
+});
+
+captureScreens('A crash', async ({ page, strings, capture }) => {
+	// A supply without an address makes Home throw while it renders.
+	await page.route(`${API_URL}/supplies?*`, async (route) => {
+		const response = await route.fetch();
+		const {
+			items: [supply],
+		} = await response.json();
+		await route.fulfill({
+			response,
+			json: { items: [{ ...supply, address: null }], nextCursor: null },
+		});
+	});
+	await launchSignedIn(page, DEMO_LOGINS.household);
+	await expect(page.getByText(strings.common.crash.title)).toBeVisible();
+	await capture('crash');
 });

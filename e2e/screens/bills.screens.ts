@@ -1,23 +1,18 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import demoAccounts from '@/dev/demo-accounts.json';
 import { addDays } from '@/src/domain/calendar';
 
 import { API_URL } from '../support/addresses';
 import { today } from '../support/back-office';
 import { getBillRow, ITEMIZED_BILL, PAYMENT_FIELDS, YEAR_AGO_BILL } from '../support/bills';
 import { launchSignedIn } from '../support/fixtures';
-import { captureScreens } from '../support/screens';
+import { captureScreens, DEMO_LOGINS } from '../support/screens';
 
 const BILLS_URL = `${API_URL}/bills?*`;
-const FULL_HEIGHT = { height: 2000 };
+const FULL_HEIGHT = { height: 2200 };
 
-function openDemoBills(page: Page, account: { email: string }) {
-	return launchSignedIn(page, { ...account, password: demoAccounts.password }, '/bills');
-}
-
-captureScreens('bills list', async ({ page, strings: { bills, common }, capture }) => {
-	await openDemoBills(page, demoAccounts.household);
+captureScreens('Bills and its filters', async ({ page, strings: { bills, common }, capture }) => {
+	await launchSignedIn(page, DEMO_LOGINS.household, '/bills');
 	await expect(page.getByRole('heading', { name: bills.toPay })).toBeVisible();
 	await capture('bills');
 
@@ -30,30 +25,33 @@ captureScreens('bills list', async ({ page, strings: { bills, common }, capture 
 	await expect(page.getByText(bills.noMatch.title)).toBeVisible();
 	await capture('bills-no-match');
 
-	await openDemoBills(page, demoAccounts.business);
+	await launchSignedIn(page, DEMO_LOGINS.business, '/bills');
 	await page.getByRole('button', { name: bills.filters.allSupplies }).click();
 	await capture('bills-supply-filter');
 });
 
-captureScreens('bills states', async ({ page, strings: { bills, common }, capture }) => {
-	await page.route(BILLS_URL, () => {});
-	await openDemoBills(page, demoAccounts.empty);
-	await expect(page.getByRole('progressbar')).toBeVisible();
-	await capture('bills-loading');
+captureScreens(
+	'Bills with nothing cached',
+	async ({ page, strings: { bills, common }, capture }) => {
+		await page.route(BILLS_URL, () => {});
+		await launchSignedIn(page, DEMO_LOGINS.empty, '/bills');
+		await expect(page.getByRole('progressbar')).toBeVisible();
+		await capture('bills-loading');
 
-	await page.route(BILLS_URL, (route) => route.fulfill({ status: 503 }));
-	await page.reload();
-	await expect(page.getByText(common.loadFailed)).toBeVisible();
-	await capture('bills-error');
+		await page.route(BILLS_URL, (route) => route.fulfill({ status: 503 }));
+		await page.reload();
+		await expect(page.getByText(common.loadFailed)).toBeVisible();
+		await capture('bills-error');
 
-	await page.unrouteAll();
-	await page.reload();
-	await expect(page.getByText(bills.empty.title)).toBeVisible();
-	await capture('bills-empty');
-});
+		await page.unrouteAll();
+		await page.reload();
+		await expect(page.getByText(bills.empty.title)).toBeVisible();
+		await capture('bills-empty');
+	}
+);
 
-captureScreens('bills cached', async ({ page, strings: { bills, common }, capture }) => {
-	await openDemoBills(page, demoAccounts.business);
+captureScreens('Bills with cached data', async ({ page, strings: { bills, common }, capture }) => {
+	await launchSignedIn(page, DEMO_LOGINS.business, '/bills');
 	await expect(page.getByRole('heading', { name: bills.toPay })).toBeVisible();
 
 	await page.route(BILLS_URL, (route) => route.fulfill({ status: 503 }));
@@ -67,7 +65,7 @@ captureScreens('bills cached', async ({ page, strings: { bills, common }, captur
 	await capture('bills-offline');
 });
 
-captureScreens('bill detail', async ({ page, backOffice, strings: { bills, errors }, capture }) => {
+captureScreens('Bill detail', async ({ page, backOffice, strings: { bills, errors }, capture }) => {
 	const customer = await backOffice.createRegisteredCustomer();
 	const supply = await backOffice.createSupply(customer);
 	await backOffice.createBill(supply, { ...YEAR_AGO_BILL, consumptionSource: 'estimated' });
@@ -91,49 +89,56 @@ captureScreens('bill detail', async ({ page, backOffice, strings: { bills, error
 	await page.getByRole('button', { name: bills.pdf.download }).click();
 	await expect(page.getByText(errors.document_not_available)).toBeVisible();
 	await capture('bill-document-missing');
+
+	await page.context().setOffline(true);
+	await expect(page.getByRole('button', { name: bills.pdf.download })).toBeDisabled();
+	await capture('bill-offline');
 });
 
-captureScreens('bill variants', async ({ page, backOffice, strings: { bills }, capture }) => {
-	const customer = await backOffice.createRegisteredCustomer();
-	const supply = await backOffice.createSupply(customer);
-	const closedSupply = await backOffice.createSupply(customer, {
-		commodity: 'gas',
-		address: 'Strada Provinciale Santa Maria delle Grazie 128/B, 20121 Milano MI',
-		status: 'closed',
-		endDate: addDays(today, -30),
-	});
-	const pastDate = addDays(today, -3);
-	const variants = {
-		extreme: await backOffice.createBill(closedSupply, {
-			number: '2027/GAS/000000123456789',
-			amountCents: 12345678,
-			paidCents: 1000000,
-			status: 'partially_paid',
-			dueDate: pastDate,
-		}),
-		debit: await backOffice.createBill(supply, { directDebitDate: addDays(today, 15) }),
-		'debit-unconfirmed': await backOffice.createBill(supply, {
-			...PAYMENT_FIELDS,
-			dueDate: pastDate,
-			directDebitDate: pastDate,
-		}),
-		paid: await backOffice.createBill(supply, { status: 'paid', paidAt: pastDate }),
-		credit: await backOffice.createBill(supply, { amountCents: -1860, vatCents: -169 }),
-	};
-	await backOffice.createBill(supply, { amountCents: 0, vatCents: 0 });
-	await launchSignedIn(page, customer, '/bills');
-	await expect(getBillRow(page, variants.extreme)).toBeVisible();
-	await capture('bills-extreme', { height: 1100 });
+captureScreens(
+	'Bills in each status',
+	async ({ page, backOffice, strings: { bills }, capture }) => {
+		const customer = await backOffice.createRegisteredCustomer();
+		const supply = await backOffice.createSupply(customer);
+		const closedSupply = await backOffice.createSupply(customer, {
+			commodity: 'gas',
+			address: 'Strada Provinciale Santa Maria delle Grazie 128/B, 20121 Milano MI',
+			status: 'closed',
+			endDate: addDays(today, -30),
+		});
+		const pastDate = addDays(today, -3);
+		const variants = {
+			extreme: await backOffice.createBill(closedSupply, {
+				number: '2027/GAS/000000123456789',
+				amountCents: 12345678,
+				paidCents: 1000000,
+				status: 'partially_paid',
+				dueDate: pastDate,
+			}),
+			debit: await backOffice.createBill(supply, { directDebitDate: addDays(today, 15) }),
+			'debit-unconfirmed': await backOffice.createBill(supply, {
+				...PAYMENT_FIELDS,
+				dueDate: pastDate,
+				directDebitDate: pastDate,
+			}),
+			paid: await backOffice.createBill(supply, { status: 'paid', paidAt: pastDate }),
+			credit: await backOffice.createBill(supply, { amountCents: -1860, vatCents: -169 }),
+		};
+		await backOffice.createBill(supply, { amountCents: 0, vatCents: 0 });
+		await launchSignedIn(page, customer, '/bills');
+		await expect(getBillRow(page, variants.extreme)).toBeVisible();
+		await capture('bills-extreme', { height: 1100 });
 
-	for (const [name, bill] of Object.entries(variants)) {
-		await page.goto(`/bills/${bill.id}`);
-		await expect(page.getByText(bills.amounts.title, { exact: true })).toBeVisible();
-		await capture(`bill-${name}`);
+		for (const [name, bill] of Object.entries(variants)) {
+			await page.goto(`/bills/${bill.id}`);
+			await expect(page.getByText(bills.amounts.title, { exact: true })).toBeVisible();
+			await capture(`bill-${name}`);
+		}
 	}
-});
+);
 
-captureScreens('bill states', async ({ page, strings: { bills }, capture }) => {
-	await openDemoBills(page, demoAccounts.empty);
+captureScreens('Bill detail with no bill', async ({ page, strings: { bills }, capture }) => {
+	await launchSignedIn(page, DEMO_LOGINS.empty, '/bills');
 	await page.goto('/bills/unknown');
 	await expect(page.getByText(bills.unknown.title)).toBeVisible();
 	await capture('bill-unknown');

@@ -1,15 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
-import demoAccounts from '@/dev/demo-accounts.json' with { type: 'json' };
 import { addDays, addMonths } from '@/src/domain/calendar';
 
 import { API_URL } from '../support/addresses';
 import { today } from '../support/back-office';
 import { launchSignedIn } from '../support/fixtures';
 import { buildReadingRows, thisMonth } from '../support/readings';
-import { captureScreens } from '../support/screens';
+import { captureScreens, DEMO_LOGINS } from '../support/screens';
 
-const HOUSEHOLD = { ...demoAccounts.household, password: demoAccounts.password };
 const READINGS_URL = `${API_URL}/readings?*`;
 const FULL_PAGE = { height: 1560 };
 
@@ -18,7 +16,7 @@ function selectTab(page: Page, name: string | RegExp) {
 }
 
 captureScreens('Consumption of a household', async ({ page, strings, capture }) => {
-	await launchSignedIn(page, HOUSEHOLD, '/consumption');
+	await launchSignedIn(page, DEMO_LOGINS.household, '/consumption');
 	await expect(page.getByRole('radiogroup')).toBeVisible();
 	await capture('consumption');
 
@@ -37,7 +35,7 @@ captureScreens('Consumption of a household', async ({ page, strings, capture }) 
 
 captureScreens('Consumption in each loading state', async ({ page, strings, capture }) => {
 	await page.route(READINGS_URL, () => {});
-	await launchSignedIn(page, HOUSEHOLD, '/consumption');
+	await launchSignedIn(page, DEMO_LOGINS.household, '/consumption');
 	await expect(page.getByRole('progressbar')).toBeVisible();
 	await capture('consumption-loading');
 

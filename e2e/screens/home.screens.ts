@@ -1,20 +1,18 @@
 import { expect } from '@playwright/test';
 
-import demoAccounts from '@/dev/demo-accounts.json' with { type: 'json' };
 import { addDays } from '@/src/domain/calendar';
 
 import { API_URL } from '../support/addresses';
 import { today } from '../support/back-office';
 import { launchSignedIn } from '../support/fixtures';
 import { buildReadingRows } from '../support/readings';
-import { captureScreens } from '../support/screens';
+import { captureScreens, DEMO_LOGINS } from '../support/screens';
 
-const { password } = demoAccounts;
 const READINGS_URL = `${API_URL}/readings?*`;
 
 captureScreens('Home of a household, in each state', async ({ page, strings, capture }) => {
 	await page.route(READINGS_URL, () => {});
-	await launchSignedIn(page, { ...demoAccounts.household, password });
+	await launchSignedIn(page, DEMO_LOGINS.household);
 	await expect(page.getByRole('progressbar')).toBeVisible();
 	await capture('home-loading');
 
@@ -39,7 +37,7 @@ captureScreens('Home of a household, in each state', async ({ page, strings, cap
 });
 
 captureScreens('Home of a business, and its switcher', async ({ page, strings, capture }) => {
-	await launchSignedIn(page, { ...demoAccounts.business, password });
+	await launchSignedIn(page, DEMO_LOGINS.business);
 	await expect(page.getByText(strings.bills.latest)).toBeVisible();
 	await capture('home-business');
 

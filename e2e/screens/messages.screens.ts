@@ -1,20 +1,18 @@
 import { expect } from '@playwright/test';
 
-import demoAccounts from '@/dev/demo-accounts.json' with { type: 'json' };
 import { addDays } from '@/src/domain/calendar';
 
 import { API_URL } from '../support/addresses';
 import { today } from '../support/back-office';
 import { launchSignedIn, openTab } from '../support/fixtures';
 import { presetPermission } from '../support/notifications';
-import { captureScreens } from '../support/screens';
+import { captureScreens, DEMO_LOGINS } from '../support/screens';
 
-const household = { ...demoAccounts.household, password: demoAccounts.password };
 const MESSAGES_URL = `${API_URL}/messages?*`;
 
 captureScreens('Messages in each state', async ({ page, strings, capture }) => {
 	await page.route(MESSAGES_URL, () => {});
-	await launchSignedIn(page, household, '/messages');
+	await launchSignedIn(page, DEMO_LOGINS.household, '/messages');
 	await expect(page.getByRole('progressbar')).toBeVisible();
 	await capture('messages-loading');
 
@@ -87,7 +85,7 @@ captureScreens('Messages with extreme values', async ({ page, backOffice, string
 
 captureScreens('Notification permission', async ({ page, backOffice, strings, capture }) => {
 	await presetPermission(page, 'undetermined');
-	await launchSignedIn(page, household);
+	await launchSignedIn(page, DEMO_LOGINS.household);
 	await expect(page.getByText(strings.bills.latest)).toBeVisible();
 	await capture('permission-prompt');
 

@@ -2,9 +2,10 @@ import { expect } from '@playwright/test';
 
 import { addDays } from '@/src/domain/calendar';
 
+import { API_URL } from '../support/addresses';
 import { today } from '../support/back-office';
 import { launchSignedIn } from '../support/fixtures';
-import { captureScreens } from '../support/screens';
+import { captureScreens, DEMO_LOGINS } from '../support/screens';
 
 const GAS_SUPPLY = {
 	commodity: 'gas',
@@ -33,6 +34,18 @@ captureScreens('Supply detail', async ({ page, backOffice, strings, capture }) =
 		await expect(page.getByText(supply.pointCode, { exact: true })).toBeVisible();
 		await capture(`supply-${name}`);
 	}
+});
+
+captureScreens('Supply detail with nothing cached', async ({ page, strings, capture }) => {
+	await page.route(`${API_URL}/supplies?*`, () => {});
+	await launchSignedIn(page, DEMO_LOGINS.household, '/supplies/unknown');
+	await expect(page.getByRole('progressbar')).toBeVisible();
+	await capture('supply-loading');
+
+	await page.route(`${API_URL}/supplies?*`, (route) => route.fulfill({ status: 503 }));
+	await page.reload();
+	await expect(page.getByText(strings.common.loadFailed)).toBeVisible();
+	await capture('supply-error');
 });
 
 captureScreens('Self reading', async ({ page, backOffice, strings, capture }) => {

@@ -1,11 +1,20 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import demoAccounts from '@/dev/demo-accounts.json' with { type: 'json' };
 import { en } from '@/src/i18n/en';
 import { it } from '@/src/i18n/it';
 
 import type { createBackOffice } from './back-office';
 import { test } from './fixtures';
+
+const { password } = demoAccounts;
+
+export const DEMO_LOGINS = {
+	household: { ...demoAccounts.household, password },
+	business: { ...demoAccounts.business, password },
+	empty: { ...demoAccounts.empty, password },
+};
 
 const LANGUAGES = [
 	{ language: 'en', locale: 'en-GB', strings: en },
