@@ -1,8 +1,6 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Bill, Supply } from '@/src/api/generated';
 import { CommodityIcon } from '@/src/components/supplies/commodity-icon';
@@ -15,10 +13,10 @@ import { UNITS } from '@/src/domain/sites';
 import { useBillWording } from '@/src/hooks/use-bill-wording';
 import { useFormatters } from '@/src/hooks/use-language';
 import { useToday } from '@/src/hooks/use-today';
-import { BRAND_GRADIENT } from '@/src/theme/brand';
 
 import { BillAmount } from './bill-amount';
 import { BillStatusBadge } from './bill-status-badge';
+import { LatestBillHeader } from './latest-bill-header';
 
 export function LatestBillCard({ bill, supply }: { bill: Bill; supply: Supply }) {
 	const { t } = useTranslation();
@@ -29,23 +27,15 @@ export function LatestBillCard({ bill, supply }: { bill: Bill; supply: Supply })
 
 	return (
 		<PressableCard onPress={() => router.navigate(`/bills/${bill.id}`)}>
-			<LinearGradient colors={BRAND_GRADIENT} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }}>
-				<View className="px-[18px] py-4">
-					<View className="mb-2 flex-row flex-wrap items-center justify-between gap-2">
-						<Text variant="label" color="onBrandMuted">
-							{t('bills.latest')}
-						</Text>
-						<BillStatusBadge status={getDisplayStatus(bill, today)} />
-					</View>
-					<BillAmount cents={bill.amountCents} color="onBrand" />
-					{remainderLine !== null && (
-						<Text weight="semibold" color="onBrand">
-							{remainderLine}
-						</Text>
-					)}
-					<Text color="onBrandMuted">{paymentLine}</Text>
-				</View>
-			</LinearGradient>
+			<LatestBillHeader badge={<BillStatusBadge status={getDisplayStatus(bill, today)} />}>
+				<BillAmount cents={bill.amountCents} color="onBrand" />
+				{remainderLine !== null && (
+					<Text weight="semibold" color="onBrand">
+						{remainderLine}
+					</Text>
+				)}
+				<Text color="onBrandMuted">{paymentLine}</Text>
+			</LatestBillHeader>
 			<Row
 				title={t(`common.commodity.${supply.commodity}`)}
 				subtitle={`${period} · ${consumption}`}

@@ -14,6 +14,7 @@ import { getDefaultMonthPair, type MonthPair } from '@/src/domain/consumption-ra
 import { findMonth, type Series, type SeriesUnit } from '@/src/domain/consumption-series';
 import { compareMonths } from '@/src/domain/consumption-statistics';
 import { useAnnouncement } from '@/src/hooks/use-announcement';
+import { useIsTextLarge } from '@/src/hooks/use-is-text-large';
 import { useFormatters } from '@/src/hooks/use-language';
 import { useSeriesWording } from '@/src/hooks/use-series-wording';
 import { capitalize } from '@/src/utils/formatters';
@@ -32,6 +33,7 @@ function MonthPairPicker({ series, unit, initialPair }: MonthPairPickerProps) {
 	const { formatFigure, formatValue } = useSeriesWording(unit);
 	const [pair, setPair] = useState(initialPair);
 	const [activeField, setActiveField] = useState<keyof MonthPair>('baseMonth');
+	const isTextLarge = useIsTextLarge();
 	const { difference, percentChange, isEstimated } = compareMonths(
 		series,
 		pair.month,
@@ -48,7 +50,7 @@ function MonthPairPicker({ series, unit, initialPair }: MonthPairPickerProps) {
 
 	return (
 		<>
-			<View role="tablist" className="flex-row gap-2">
+			<View role="tablist" className={clsx('gap-2', !isTextLarge && 'flex-row')}>
 				{FIELDS.map((field) => {
 					const entry = findMonth(series, pair[field]);
 					const isActive = field === activeField;
@@ -60,7 +62,8 @@ function MonthPairPicker({ series, unit, initialPair }: MonthPairPickerProps) {
 							aria-selected={isActive}
 							onPress={() => setActiveField(field)}
 							className={clsx(
-								'flex-1 rounded-button border px-3 py-2.5 active:opacity-70',
+								'rounded-button border px-3 py-2.5 active:opacity-70',
+								!isTextLarge && 'flex-1',
 								isActive
 									? 'border-accent bg-accent-soft'
 									: 'border-border bg-surface'

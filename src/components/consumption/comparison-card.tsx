@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +11,7 @@ import {
 	compareWithLastYear,
 	compareWithPreviousMonth,
 } from '@/src/domain/consumption-statistics';
+import { useIsTextLarge } from '@/src/hooks/use-is-text-large';
 import { useFormatters } from '@/src/hooks/use-language';
 import { useSeriesWording } from '@/src/hooks/use-series-wording';
 
@@ -21,11 +23,12 @@ function ComparisonColumn({ series, comparison, unit }: ComparisonColumnProps) {
 	const { t } = useTranslation();
 	const { formatDate } = useFormatters();
 	const { formatFigure, missingLabel, partialLabel } = useSeriesWording(unit);
+	const isTextLarge = useIsTextLarge();
 	const { baseMonth, base, percentChange, isEstimated } = comparison;
 	const absenceLabel = findMonth(series, baseMonth) ? partialLabel : missingLabel;
 
 	return (
-		<View accessible className="flex-1 gap-0.5">
+		<View accessible className={clsx('gap-0.5', !isTextLarge && 'flex-1')}>
 			<Text variant="caption" color="muted">
 				{t('consumption.versus', { month: formatDate(baseMonth, 'monthYear') })}
 			</Text>
@@ -40,8 +43,10 @@ function ComparisonColumn({ series, comparison, unit }: ComparisonColumnProps) {
 type ComparisonCardProps = { series: Series; month: CalendarDate; unit: SeriesUnit };
 
 export function ComparisonCard({ series, month, unit }: ComparisonCardProps) {
+	const isTextLarge = useIsTextLarge();
+
 	return (
-		<Card className="flex-row gap-2 px-4 py-3.5">
+		<Card className={clsx('gap-x-2 gap-y-4 px-4 py-3.5', !isTextLarge && 'flex-row')}>
 			<ComparisonColumn
 				series={series}
 				comparison={compareWithLastYear(series, month)}

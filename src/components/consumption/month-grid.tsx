@@ -10,6 +10,7 @@ import { Card } from '@/src/components/ui/card';
 import { Text } from '@/src/components/ui/text';
 import { type CalendarDate, getYear } from '@/src/domain/calendar';
 import { listMonths } from '@/src/domain/consumption-series';
+import { useIsTextLarge } from '@/src/hooks/use-is-text-large';
 import { useFormatters } from '@/src/hooks/use-language';
 import { playSelectionHaptic } from '@/src/services/haptics';
 import { capitalize } from '@/src/utils/formatters';
@@ -26,6 +27,7 @@ export function MonthGrid({ label, selectableMonths, value, onChange }: MonthGri
 	const { t } = useTranslation();
 	const { formatDate } = useFormatters();
 	const [year, setYear] = useState(getYear(value));
+	const isTextLarge = useIsTextLarge();
 	const years = selectableMonths.map(getYear);
 
 	function selectMonth(month: CalendarDate) {
@@ -64,7 +66,8 @@ export function MonthGrid({ label, selectableMonths, value, onChange }: MonthGri
 							disabled={isDisabled}
 							onPress={() => selectMonth(month)}
 							className={clsx(
-								'min-h-11 w-1/4 items-center justify-center rounded-input active:opacity-70',
+								'min-h-11 items-center justify-center rounded-input active:opacity-70',
+								isTextLarge ? 'w-1/3' : 'w-1/4',
 								isSelected ? 'bg-accent' : 'bg-surface',
 								isDisabled && 'opacity-30'
 							)}

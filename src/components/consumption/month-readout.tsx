@@ -31,7 +31,7 @@ export function MonthReadout({ month, entry, unit, action }: MonthReadoutProps) 
 			<Text variant="caption" color="muted">
 				{markEstimate(caption, entry?.isEstimated ?? false)}
 			</Text>
-			<View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
+			<View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
 				{number === undefined ? (
 					<Text variant="heading" color="muted">
 						{missingLabel}

@@ -44,20 +44,22 @@ export function TimeBandsSection({ reading }: { reading: Reading | undefined }) 
 					}))}
 				/>
 				{shares.map(({ band, quantity, percent }) => (
-					<View key={band} accessible className="flex-row gap-3">
-						<View
-							className="mt-1 h-3 w-3 rounded-full"
-							style={{ backgroundColor: colors[BAND_COLORS[band]] }}
-						/>
-						<View className="flex-1">
-							<Text weight="medium">{t(`consumption.timeBands.${band}.name`)}</Text>
-							<Text variant="caption" color="muted">
+					<View key={band} accessible>
+						<View className="flex-row items-center gap-3">
+							<View
+								className="h-3 w-3 rounded-full"
+								style={{ backgroundColor: colors[BAND_COLORS[band]] }}
+							/>
+							<Text weight="medium" className="min-w-0 flex-1">
+								{t(`consumption.timeBands.${band}.name`)}
+							</Text>
+							<Text weight="semibold">{`${percent}%`}</Text>
+						</View>
+						<View className="flex-row flex-wrap justify-between gap-x-3 pl-6">
+							<Text variant="caption" color="muted" className="shrink">
 								{t(`consumption.timeBands.${band}.hours`)}
 							</Text>
-						</View>
-						<View className="max-w-[45%] items-end">
-							<Text weight="semibold">{`${percent}%`}</Text>
-							<Text variant="caption" color="muted" className="text-right">
+							<Text variant="caption" color="muted">
 								{formatValue(quantity)}
 							</Text>
 						</View>

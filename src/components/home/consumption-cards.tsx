@@ -1,19 +1,16 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Reading, Supply } from '@/src/api/generated';
 import { buildReadingSeries } from '@/src/domain/consumption-series';
+import { useIsTextLarge } from '@/src/hooks/use-is-text-large';
 
 import { ConsumptionCard } from './consumption-card';
-
-/** The window width, at 100% text, below which two cards do not fit side by side. */
-const MIN_TWO_COLUMN_WIDTH = 300;
 
 type ConsumptionCardsProps = { supplies: Supply[]; readings: Reading[] };
 
 /** Two cards to a row. An unpaired card takes the whole row, as every card does with large text. */
 export function ConsumptionCards({ supplies, readings }: ConsumptionCardsProps) {
-	const { width, fontScale } = useWindowDimensions();
-	const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+	const hasTwoColumns = !useIsTextLarge();
 	const unpairedSupply = supplies.length % 2 === 1 ? supplies.at(-1) : undefined;
 	const commodityCount = new Set(supplies.map((supply) => supply.commodity)).size;
 

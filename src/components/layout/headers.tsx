@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/src/components/ui/button';
 import { Text } from '@/src/components/ui/text';
+import { useIsTextLarge } from '@/src/hooks/use-is-text-large';
 
 export type HeaderProps = { title: string; action?: ReactNode };
 
@@ -20,8 +22,15 @@ export function navigateBack(): void {
 
 /** The large left-aligned title of a tab. */
 export function TabHeader({ title, action }: HeaderProps) {
+	const isTextLarge = useIsTextLarge();
+
 	return (
-		<View className="min-h-[60px] flex-row items-center justify-between gap-3 px-4 py-2">
+		<View
+			className={clsx(
+				'min-h-[60px] flex-row items-center justify-between gap-x-3 px-4 py-2',
+				isTextLarge && 'flex-wrap'
+			)}
+		>
 			<Text role="heading" variant="title">
 				{title}
 			</Text>

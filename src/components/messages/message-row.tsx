@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -5,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { IconCircle } from '@/src/components/ui/icon';
 import { Text } from '@/src/components/ui/text';
 import { getSentDate, type InboxMessage } from '@/src/domain/messages';
+import { useIsTextLarge } from '@/src/hooks/use-is-text-large';
 import { useFormatters } from '@/src/hooks/use-language';
 
 import { CATEGORY_STYLES } from './category-styles';
@@ -15,6 +17,7 @@ const EXCERPT_LENGTH = 160;
 export function MessageRow({ message }: { message: InboxMessage }) {
 	const { t } = useTranslation();
 	const { formatDate } = useFormatters();
+	const isTextLarge = useIsTextLarge();
 	const date = formatDate(getSentDate(message), 'dayMonth');
 	const excerpt = message.body.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ');
 	const label = [message.title, date, excerpt].join(', ');
@@ -26,13 +29,13 @@ export function MessageRow({ message }: { message: InboxMessage }) {
 			onPress={() => router.navigate(`/messages/${message.id}`)}
 			className="flex-row gap-3 px-4 py-3.5 active:bg-subtle"
 		>
-			<IconCircle {...CATEGORY_STYLES[message.category]} />
+			{!isTextLarge && <IconCircle {...CATEGORY_STYLES[message.category]} />}
 			<View className="flex-1 gap-0.5">
-				<View className="flex-row items-start gap-2">
+				<View className={isTextLarge ? 'flex-col-reverse' : 'flex-row items-start gap-2'}>
 					<Text
 						weight={message.isRead ? 'regular' : 'semibold'}
 						numberOfLines={2}
-						className="flex-1"
+						className={clsx(!isTextLarge && 'flex-1')}
 					>
 						{message.title}
 					</Text>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/src/components/ui/button';
 import { Icon } from '@/src/components/ui/icon';
 import { Text } from '@/src/components/ui/text';
+import { useIsTextLarge } from '@/src/hooks/use-is-text-large';
 import { useNotificationPermission } from '@/src/hooks/use-notification-permission';
 import { usePreferencesStore } from '@/src/store/preferences-store';
 
@@ -17,6 +18,7 @@ export function PermissionPrompt() {
 	const { t } = useTranslation();
 	const { permission, requestPermission } = useNotificationPermission();
 	const hasAnswered = usePreferencesStore((state) => state.hasAnsweredNotificationPrompt);
+	const isTextLarge = useIsTextLarge();
 
 	async function acceptPrompt() {
 		dismissPrompt();
@@ -31,9 +33,12 @@ export function PermissionPrompt() {
 				<Icon icon={BellRing} color="accent" size={22} />
 				<View className="flex-1">
 					<Text weight="semibold">{t('notifications.prompt.title')}</Text>
-					<Text variant="caption" color="muted">
-						{t('notifications.prompt.message')}
-					</Text>
+					{/* The prompt does not scroll, so with large text it would hide the screen. */}
+					{!isTextLarge && (
+						<Text variant="caption" color="muted">
+							{t('notifications.prompt.message')}
+						</Text>
+					)}
 				</View>
 			</View>
 			<View className="flex-row flex-wrap justify-end gap-x-4">

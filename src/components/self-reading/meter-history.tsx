@@ -1,12 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { SelfReading, Supply } from '@/src/api/generated';
 import { Badge } from '@/src/components/ui/badge';
 import { RowGroup } from '@/src/components/ui/card';
-import { Row } from '@/src/components/ui/row';
 import { Section } from '@/src/components/ui/section';
+import { Text } from '@/src/components/ui/text';
 import { formatMeterValue, listMeterHistory } from '@/src/domain/self-reading';
 import { useFormatters } from '@/src/hooks/use-language';
 
@@ -29,17 +30,24 @@ export function MeterHistory({ supply, selfReadings }: MeterHistoryProps) {
 		<Section title={t('supplies.selfReading.history.title')}>
 			<RowGroup>
 				{entries.map(({ value, date, status }, index) => (
-					<Row
+					<View
 						key={index}
-						title={formatMeterValue(supply, value)}
-						subtitle={date === null ? undefined : formatDate(date)}
-						trailing={
-							<Badge
-								label={t(`supplies.selfReading.history.${status}`)}
-								{...BADGE_APPEARANCES[status]}
-							/>
-						}
-					/>
+						accessible
+						className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-4 py-3"
+					>
+						<View className="shrink">
+							<Text weight="medium">{formatMeterValue(supply, value)}</Text>
+							{date !== null && (
+								<Text variant="caption" color="muted">
+									{formatDate(date)}
+								</Text>
+							)}
+						</View>
+						<Badge
+							label={t(`supplies.selfReading.history.${status}`)}
+							{...BADGE_APPEARANCES[status]}
+						/>
+					</View>
 				))}
 			</RowGroup>
 		</Section>

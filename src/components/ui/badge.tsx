@@ -15,7 +15,7 @@ export function Badge({ label, icon, tone = 'neutral' }: BadgeProps) {
 
 	return (
 		<View
-			className="flex-row items-center gap-1 rounded-full px-2 py-[3px]"
+			className="shrink flex-row items-center gap-1 rounded-full px-2 py-[3px]"
 			style={{ backgroundColor: colors[background] }}
 		>
 			{icon && <Icon icon={icon} color={foreground} size={13} />}

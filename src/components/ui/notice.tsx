@@ -50,7 +50,7 @@ export function Notice({
 					<Pressable
 						role="button"
 						onPress={() => action.onPress()}
-						className="-mb-3 -mt-1 min-h-11 justify-center self-start active:opacity-70"
+						className="-mb-3 -mt-1 min-h-11 justify-center self-start py-2.5 active:opacity-70"
 					>
 						<Text weight="semibold" color={foreground}>
 							{action.label}

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsTextLarge } from '@/src/hooks/use-is-text-large';
 import type { ColorName } from '@/src/theme/colors';
 
 import { Icon } from './icon';
@@ -19,9 +20,11 @@ export type RowProps = {
 };
 
 function RowContent({ title, subtitle, titleColor, leading, trailing }: RowProps) {
+	const isTextLarge = useIsTextLarge();
+
 	return (
 		<>
-			{leading}
+			{!isTextLarge && leading}
 			<View className="flex-1">
 				<Text weight="medium" color={titleColor}>
 					{title}

@@ -7,7 +7,7 @@ type SectionHeaderProps = { title: string; detail?: string };
 
 export function SectionHeader({ title, detail }: SectionHeaderProps) {
 	return (
-		<View className="flex-row items-end justify-between gap-3 px-1 pb-2 pt-2">
+		<View className="flex-row flex-wrap items-end justify-between gap-x-3 px-1 pb-2 pt-2">
 			<Text role="heading" aria-level={2} variant="label" color="muted" className="shrink">
 				{title}
 			</Text>

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, View } from 'react-native';
 
+import { useIsTextLarge } from '@/src/hooks/use-is-text-large';
 import { playSelectionHaptic } from '@/src/services/haptics';
 import type { ColorName } from '@/src/theme/colors';
 
@@ -31,6 +32,8 @@ export function SegmentedControl<Value extends string | number>({
 	onChange,
 	isCompact = false,
 }: SegmentedControlProps<Value>) {
+	const isTextLarge = useIsTextLarge();
+
 	function selectSegment(segment: Segment<Value>) {
 		playSelectionHaptic();
 		onChange(segment.value);
@@ -50,7 +53,7 @@ export function SegmentedControl<Value extends string | number>({
 						className={clsx(
 							'min-h-11 shrink p-[3px] active:opacity-70',
 							!isCompact && 'grow',
-							segments.length === 3 && 'min-w-[31%]'
+							segments.length === 3 && !isTextLarge && 'min-w-[31%]'
 						)}
 					>
 						<View
@@ -59,7 +62,7 @@ export function SegmentedControl<Value extends string | number>({
 								isSelected ? 'border-border bg-selected' : 'border-transparent'
 							)}
 						>
-							{segment.icon && (
+							{segment.icon && !isTextLarge && (
 								<Icon
 									icon={segment.icon}
 									size={15}
