@@ -38,7 +38,11 @@ const config: ExpoConfig = {
 			backgroundImage: './assets/adaptive-icon-background.png',
 			monochromeImage: './assets/adaptive-icon-foreground.png',
 		},
+		// Libraries declare these for features that the app does not use.
 		blockedPermissions: [
+			'android.permission.ACCESS_WIFI_STATE',
+			'android.permission.USE_BIOMETRIC',
+			'android.permission.USE_FINGERPRINT',
 			'android.permission.READ_EXTERNAL_STORAGE',
 			'android.permission.WRITE_EXTERNAL_STORAGE',
 			'android.permission.SYSTEM_ALERT_WINDOW',
