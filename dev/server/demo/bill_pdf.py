@@ -3,8 +3,8 @@
 from babel.numbers import format_currency, format_decimal
 from fpdf import FPDF
 
+from dev.server.demo.bills import IBAN, PAYEE, DemoBillRow
 from dev.server.demo.customers import DemoSupply
-from favilla.backoffice.rows import BillRow
 
 DARK, ACCENT, SOFT, BORDER = "#2A160D", "#B04A18", "#F7F3EC", "#E4DBCB"
 TEXT, MUTED, ON_DARK = "#1D1712", "#6A5C4A", "#FBE9DD"
@@ -28,7 +28,7 @@ def format_euros(cents: int) -> str:
 
 
 class BillPage(FPDF):
-    def __init__(self, supply: DemoSupply, bill: BillRow) -> None:
+    def __init__(self, supply: DemoSupply, bill: DemoBillRow) -> None:
         super().__init__()
         self.supply, self.bill = supply, bill
         self.core_fonts_encoding = "windows-1252"
@@ -41,7 +41,7 @@ class BillPage(FPDF):
         self.draw_lines()
         self.draw_payment()
 
-    def put_text(
+    def draw_text(
         self,
         x: float,
         y: float,
@@ -56,25 +56,25 @@ class BillPage(FPDF):
         self.set_text_color(color)
         self.text(x - self.get_string_width(text) if right else x, y, text)
 
-    def put_section(self, x: float, y: float, label: str, *lines: str) -> None:
-        self.put_text(x, y, label.upper(), 8, ACCENT, bold=True)
+    def draw_section(self, x: float, y: float, label: str, *lines: str) -> None:
+        self.draw_text(x, y, label.upper(), 8, ACCENT, bold=True)
         for index, line in enumerate(lines):
-            self.put_text(x, y + 6.5 + 5.2 * index, line)
+            self.draw_text(x, y + 6.5 + 5.2 * index, line)
 
     def draw_banner(self) -> None:
         self.set_fill_color(DARK)
         self.rect(0, 0, self.w, 38, "F")
         self.set_fill_color("#F4C152")
         self.star(LEFT + 6, 19, 2, 6.5, 4, style="F")
-        self.put_text(LEFT + 16, 22.3, "Favilla", 26, ON_DARK, bold=True)
+        self.draw_text(LEFT + 16, 22.3, "Favilla", 26, ON_DARK, bold=True)
         name = COMMODITIES[self.supply.row.commodity][0]
-        self.put_text(LEFT + WIDTH, 18, f"Bolletta {name}", 14, ON_DARK, bold=True, right=True)
+        self.draw_text(LEFT + WIDTH, 18, f"Bolletta {name}", 14, ON_DARK, bold=True, right=True)
         issue = f"n. {self.bill.number} del {self.bill.issue_date:%d/%m/%Y}"
-        self.put_text(LEFT + WIDTH, 24.5, issue, 10, ON_DARK, right=True)
+        self.draw_text(LEFT + WIDTH, 24.5, issue, 10, ON_DARK, right=True)
 
     def draw_parties(self) -> None:
         customer, row = self.supply.customer, self.supply.row
-        self.put_section(
+        self.draw_section(
             LEFT,
             52,
             "Intestatario",
@@ -85,7 +85,7 @@ class BillPage(FPDF):
         )
         point = f"{COMMODITIES[row.commodity][1]} {row.point_code}"
         offer, faults = f"Offerta {row.tariff_name}", f"Guasti {row.fault_phone}"
-        self.put_section(
+        self.draw_section(
             MIDDLE + 8, 52, "Fornitura", row.address.split(",")[0], point, offer, faults
         )
 
@@ -96,41 +96,43 @@ class BillPage(FPDF):
         unit = COMMODITIES[self.supply.row.commodity][2]
         quantity = format_decimal(bill.consumption_qty, locale="it_IT")
         total_label = "A tuo credito" if bill.amount_cents < 0 else "Totale da pagare"
-        self.put_text(LEFT + 8, 98, total_label, 10, MUTED)
+        self.draw_text(LEFT + 8, 98, total_label, 10, MUTED)
         total = format_euros(abs(bill.amount_cents))
-        self.put_text(LEFT + 8, 112, total, 30, ACCENT, bold=True)
+        self.draw_text(LEFT + 8, 112, total, 30, ACCENT, bold=True)
         for x, label, value in (
             (MIDDLE - 10, "Scadenza", f"{bill.due_date:%d/%m/%Y}"),
             (MIDDLE + 34, "Consumo", f"{quantity} {unit}"),
         ):
-            self.put_text(x, 98, label, 10, MUTED)
-            self.put_text(x, 110, value, 16, bold=True)
+            self.draw_text(x, 98, label, 10, MUTED)
+            self.draw_text(x, 110, value, 16, bold=True)
 
     def draw_lines(self) -> None:
         period = f"dal {self.bill.period_from:%d/%m/%Y} al {self.bill.period_to:%d/%m/%Y}"
-        self.put_section(LEFT, 136, f"Scontrino dell'energia, {period}")
+        self.draw_section(LEFT, 136, f"Scontrino dell'energia, {period}")
         self.set_draw_color(BORDER)
         y = 146
         for line in self.bill.lines:
-            self.put_text(LEFT, y, LINE_LABELS[line.kind], 11)
-            self.put_text(LEFT + WIDTH, y, format_euros(line.amount_cents), 11, right=True)
+            self.draw_text(LEFT, y, LINE_LABELS[line.kind], 11)
+            self.draw_text(LEFT + WIDTH, y, format_euros(line.amount_cents), 11, right=True)
             self.line(LEFT, y + 3.5, LEFT + WIDTH, y + 3.5)
             y += 10
-        self.put_text(LEFT, y + 1, "Totale", 13, bold=True)
+        self.draw_text(LEFT, y + 1, "Totale", 13, bold=True)
         total = format_euros(self.bill.amount_cents)
-        self.put_text(LEFT + WIDTH, y + 1, total, 13, bold=True, right=True)
+        self.draw_text(LEFT + WIDTH, y + 1, total, 13, bold=True, right=True)
 
     def draw_payment(self) -> None:
         bill = self.bill
         if bill.amount_cents <= 0:
-            self.put_section(LEFT, 236, "Pagamento", "Non c'è nulla da pagare.")
+            self.draw_section(LEFT, 236, "Pagamento", "Non c'è nulla da pagare.")
         elif bill.direct_debit_date:
             debit = f"Addebiteremo l'importo sul tuo conto il {bill.direct_debit_date:%d/%m/%Y}."
-            self.put_section(LEFT, 236, "Domiciliazione bancaria", debit)
+            self.draw_section(LEFT, 236, "Domiciliazione bancaria", debit)
         else:
             notice = f"Codice avviso {bill.pagopa_notice_number}"
             creditor = f"Ente creditore {bill.pagopa_creditor_code}"
-            self.put_section(LEFT, 236, "Paga con pagoPA", notice, creditor)
-            transfer = (bill.transfer_payee, bill.transfer_iban, bill.transfer_reference)
-            self.put_section(MIDDLE + 8, 236, "Oppure con bonifico", *transfer)
-        self.put_text(LEFT, 284, "Documento dimostrativo: persone e dati sono inventati.", 8, MUTED)
+            self.draw_section(LEFT, 236, "Paga con pagoPA", notice, creditor)
+            transfer = (PAYEE, IBAN, bill.transfer_reference or "")
+            self.draw_section(MIDDLE + 8, 236, "Oppure con bonifico", *transfer)
+        self.draw_text(
+            LEFT, 284, "Documento dimostrativo: persone e dati sono inventati.", 8, MUTED
+        )

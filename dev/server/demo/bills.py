@@ -2,13 +2,14 @@
 
 from collections.abc import Iterator
 from datetime import date, timedelta
+from decimal import Decimal
 from itertools import count
 
 from dateutil.relativedelta import relativedelta
 
 from dev.server.demo.customers import DemoSupply
 from dev.server.demo.readings import calculate_quantity, count_months
-from favilla.backoffice.rows import BillFileRow
+from favilla.backoffice.rows import BillFileRow, BillLineRow
 
 PAYMENT_TERM = timedelta(days=20)
 CREDITOR_CODE = "09999990010"
@@ -26,7 +27,13 @@ MONTHLY_TV_LICENCE_CENTS = 900
 CREDIT_BEFORE_VAT_CENTS = 1_691
 
 
-def build_bills(supply: DemoSupply, today: date) -> Iterator[BillFileRow]:
+class DemoBillRow(BillFileRow):
+    amount_cents: int
+    consumption_qty: Decimal
+    lines: list[BillLineRow]
+
+
+def build_bills(supply: DemoSupply, today: date) -> Iterator[DemoBillRow]:
     latest_issue_date = today - timedelta(days=supply.days_since_last_bill)
     for index in count():
         issue_date = latest_issue_date - relativedelta(months=index * supply.months_per_bill)
@@ -42,7 +49,7 @@ def build_bills(supply: DemoSupply, today: date) -> Iterator[BillFileRow]:
 
 def build_bill(
     supply: DemoSupply, state: str, issue_date: date, months: list[date], today: date
-) -> BillFileRow:
+) -> DemoBillRow:
     quantity = sum(calculate_quantity(supply, month, today) for month in months)
     lines = calculate_lines(supply, state, months, quantity, today)
     amount_cents = sum(lines.values())
@@ -51,7 +58,7 @@ def build_bill(
     reading_states = [supply.reading_states.get(count_months(month, today)) for month in months]
     due_date = issue_date + PAYMENT_TERM
     payment_date = due_date if supply.has_direct_debit else due_date - timedelta(days=3)
-    return BillFileRow(
+    return DemoBillRow(
         customer_code=supply.row.customer_code,
         point_code=supply.row.point_code,
         number=number,

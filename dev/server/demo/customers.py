@@ -9,6 +9,8 @@ from typing import Any, NamedTuple
 from dateutil.relativedelta import relativedelta
 
 from favilla.backoffice.rows import CustomerRow, MessageRow, SupplyRow
+from favilla.profiles.models import AccountType
+from favilla.supplies.models import Commodity
 
 ACCOUNTS = json.loads((Path(__file__).parents[2] / "demo-accounts.json").read_text())
 
@@ -16,10 +18,22 @@ ELECTRICITY_FAULT_PHONE = "800000001"
 GAS_FAULT_PHONE = "800000002"
 
 
+# A published row may be a partial update. The demo rows are complete.
+class DemoCustomerRow(CustomerRow):
+    type: AccountType
+    postal_address: str
+
+
+class DemoSupplyRow(SupplyRow):
+    commodity: Commodity
+    address: str
+    start_date: date
+
+
 @dataclass(frozen=True)
 class DemoSupply:
-    customer: CustomerRow
-    row: SupplyRow
+    customer: DemoCustomerRow
+    row: DemoSupplyRow
     yearly_quantity: int = 0
     months_per_bill: int = 2
     days_since_last_bill: int = 5
@@ -30,10 +44,10 @@ class DemoSupply:
     reading_states: dict[int, str] = field(default_factory=dict)
 
 
-def build_customer(name: str, **fields: str) -> CustomerRow:
+def build_customer(name: str, **fields: str) -> DemoCustomerRow:
     account = ACCOUNTS[name]
     defaults = {"type": "residential", "email": f"{name}.contact@example.com"}
-    return CustomerRow(
+    return DemoCustomerRow(
         customer_code=account["customerCode"], tax_code=account["taxCode"], **defaults | fields
     )
 
@@ -73,8 +87,8 @@ CUSTOMERS = [HOUSEHOLD, BUSINESS, EMPTY, UNREGISTERED]
 
 
 def build_supply_row(
-    customer: CustomerRow, point_code: str, tariff_name: str, start_date: date, **fields: object
-) -> SupplyRow:
+    customer: DemoCustomerRow, point_code: str, tariff_name: str, start_date: date, **fields: object
+) -> DemoSupplyRow:
     is_electricity = point_code.startswith("IT")
     defaults: dict[str, Any] = {
         "commodity": "electricity" if is_electricity else "gas",
@@ -82,7 +96,7 @@ def build_supply_row(
         "status": "active",
         "fault_phone": ELECTRICITY_FAULT_PHONE if is_electricity else GAS_FAULT_PHONE,
     }
-    return SupplyRow(
+    return DemoSupplyRow(
         customer_code=customer.customer_code,
         point_code=point_code,
         tariff_name=tariff_name,

@@ -6,7 +6,7 @@ from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.server.demo.bill_pdf import BillPage
-from dev.server.demo.bills import build_bills
+from dev.server.demo.bills import DemoBillRow, build_bills
 from dev.server.demo.customers import (
     ACCOUNTS,
     COMMUNICATIONS,
@@ -22,7 +22,6 @@ from favilla.backoffice.backends import Backends, connect_backends
 from favilla.backoffice.csv_import.columns import inspect_pdf_file
 from favilla.backoffice.importer import publish_rows
 from favilla.backoffice.kinds import bills, customers, messages, readings, supplies
-from favilla.backoffice.rows import BillFileRow
 from favilla.bills.models import Bill
 from favilla.core.clock import get_now, get_today
 from favilla.core.settings import Settings
@@ -70,7 +69,7 @@ async def publish_history(backends: Backends, today: date) -> None:
     await publish_rows(backends, messages.MESSAGES, enumerate(build_messages()))
 
 
-def attach_pdf(supply: DemoSupply, bill: BillFileRow, directory: Path) -> BillFileRow:
+def attach_pdf(supply: DemoSupply, bill: DemoBillRow, directory: Path) -> DemoBillRow:
     file_name = f"{bill.number}.pdf"
     BillPage(supply, bill).output(directory / file_name)
     bill.pdf_file = inspect_pdf_file(directory.resolve(), file_name)
@@ -81,7 +80,7 @@ async def backdate_messages(session: AsyncSession) -> None:
     """Give each message the age of what it announces, and mark the older ones as read."""
     now, today = get_now(), get_today()
     rows = await session.exec(
-        select(Message, Bill.issue_date)
+        select(Message, col(Bill.issue_date))
         .join_from(Message, Account)
         .outerjoin_from(Message, Bill)
         .where(IS_REGISTERED)
