@@ -9,7 +9,7 @@ from favilla.core.migrations import migrate_database
 from favilla.core.settings import DatabaseSettings
 
 app = typer.Typer(
-    help="Back-office operations. Settings come from the environment, as for the API.",
+    help="Back-office operations. They need DATABASE_URL, REDIS_URL and PDF_DIRECTORY.",
     no_args_is_help=True,
     add_completion=False,
     pretty_exceptions_enable=False,

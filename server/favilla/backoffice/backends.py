@@ -7,7 +7,7 @@ from redis.asyncio import Redis
 
 from favilla.core.database import Database, connect_database
 from favilla.core.redis import create_redis
-from favilla.core.settings import Settings
+from favilla.core.settings import BackofficeSettings
 
 
 @dataclass(frozen=True)
@@ -20,7 +20,7 @@ class Backends:
 
 
 @asynccontextmanager
-async def connect_backends(settings: Settings) -> AsyncIterator[Backends]:
+async def connect_backends(settings: BackofficeSettings) -> AsyncIterator[Backends]:
     async with (
         connect_database(settings.database_url) as database,
         create_redis(settings.redis_url) as redis,

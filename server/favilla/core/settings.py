@@ -45,13 +45,18 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
 
 
-class Settings(DatabaseSettings):
-    """Each setting is described in `.env.example`."""
+class BackofficeSettings(DatabaseSettings):
+    """The subset that the back-office commands need."""
 
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
+    pdf_directory: Path
+
+
+class Settings(BackofficeSettings):
+    """Each setting is described in `.env.example`."""
+
     secret_key: Secret
     backoffice_api_key: Secret
-    pdf_directory: Path
     public_url: HttpUrl
     smtp_url: str = Field(pattern=r"^(smtp|smtps|smtp\+insecure)://", repr=False)
     mail_from: str

@@ -227,9 +227,15 @@ async def test_unlink_and_enable_registration_toggle_the_block(run_cli, query):
 
 
 async def test_missing_setting_is_named(run_cli):
-    result = await run_cli("profile-edits", "list", SECRET_KEY=None)
+    result = await run_cli("profile-edits", "list", PDF_DIRECTORY=None)
 
-    assert result.stderr == "Invalid settings. SECRET_KEY: Field required\n"
+    assert result.stderr == "Invalid settings. PDF_DIRECTORY: Field required\n"
+
+
+async def test_command_needs_no_secret_and_no_delivery_setting(run_cli, environment):
+    unset = dict.fromkeys(environment.keys() - {"DATABASE_URL", "REDIS_URL", "PDF_DIRECTORY"})
+
+    assert (await run_cli("profile-edits", "list", **unset)).exit_code == 0
 
 
 async def test_unreachable_database_is_one_line(run_cli):

@@ -14,7 +14,7 @@ from favilla.backoffice.backends import Backends, connect_backends
 from favilla.backoffice.errors import NotFoundError, escape_unprintable
 from favilla.core.errors import OUTAGE_ERRORS
 from favilla.core.fields import remove_spaces
-from favilla.core.settings import Settings
+from favilla.core.settings import BackofficeSettings
 
 Result = TypeVar("Result")
 
@@ -53,7 +53,7 @@ def report_failures() -> Iterator[None]:
 
 def run_operation(operation: Callable[[Backends], Awaitable[Result]]) -> Result:
     async def connect_and_run() -> Result:
-        async with connect_backends(Settings()) as backends:
+        async with connect_backends(BackofficeSettings()) as backends:
             return await operation(backends)
 
     with report_failures():
