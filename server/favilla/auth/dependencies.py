@@ -1,5 +1,7 @@
 """Authentication of the customer who makes a request."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Annotated
@@ -8,6 +10,8 @@ from uuid import UUID
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm.exc import StaleDataError
 from sqlmodel import col, select, update
 
 from favilla.auth.models import SESSION_IDLE_TIMEOUT, AuthSession
@@ -63,3 +67,12 @@ async def get_caller(
 
 
 CallerDep = Annotated[Caller, Depends(get_caller)]
+
+
+@contextmanager
+def report_revocation() -> Iterator[None]:
+    """Raise a 401 for a write to the session or login that was deleted after authentication."""
+    try:
+        yield
+    except (IntegrityError, StaleDataError) as error:
+        raise ApiError(ErrorCode.UNAUTHORIZED) from error

@@ -41,9 +41,10 @@ async def open_copy(session: AsyncSession, target: str) -> AsyncIterator[psycopg
 
 
 async def acquire_publishing_lock(session: AsyncSession) -> None:
-    """Wait for any other transaction that writes published data.
+    """Wait, with no timeout, for any other transaction that writes published data.
 
     Serializing them rules out deadlocks and duplicates, also between kinds, whose foreign keys
     lock each other's rows. No customer request takes this lock. It ends with the transaction.
     """
+    await run_sql(session, "SET LOCAL lock_timeout = 0")
     await session.exec(select(func.pg_advisory_xact_lock(func.hashtext("favilla publishing"))))

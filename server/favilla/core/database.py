@@ -7,7 +7,8 @@ from dataclasses import dataclass
 from typing import Any
 
 from pydantic_core import from_json
-from sqlalchemy import URL, Executable, Row, make_url
+from sqlalchemy import URL, Executable, Row, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import (
     AsyncConnection,
     AsyncEngine,
@@ -19,6 +20,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 POOL_SIZE = 8
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
+# Writes that wait for the rows of a long import give up, so that they do not exhaust the pool.
+LOCK_TIMEOUT_SECONDS = 3
 
 AnyRow = Row[*tuple[Any, ...]]
 
@@ -61,6 +64,11 @@ def create_engine(database_url: str, **options: bool | str) -> AsyncEngine:
     )
 
 
+def _set_lock_timeout(connection: DBAPIConnection, _record: object) -> None:
+    connection.cursor().execute(f"SET lock_timeout = '{LOCK_TIMEOUT_SECONDS}s'")
+    connection.commit()
+
+
 @asynccontextmanager
 async def connect_database(database_url: str) -> AsyncIterator[Database]:
     """Yield a `Database` whose two pools connect on first use and are closed on exit.
@@ -69,6 +77,7 @@ async def connect_database(database_url: str) -> AsyncIterator[Database]:
     and never queue behind a long back-office transaction.
     """
     write_engine = create_engine(database_url, pool_pre_ping=True)
+    event.listen(write_engine.sync_engine, "connect", _set_lock_timeout)
     read_engine = create_engine(
         database_url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
     )

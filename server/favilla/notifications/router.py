@@ -3,7 +3,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from favilla.auth.dependencies import Caller, CallerDep
+from favilla.auth.dependencies import Caller, CallerDep, report_revocation
 from favilla.core.clock import get_now
 from favilla.core.dependencies import RedisDep, SessionDep
 from favilla.core.errors import ApiError, ErrorCode, document_errors
@@ -28,7 +28,8 @@ async def update_notification_prefs(
     """Turn the push of each given category on or off. Its messages appear either way."""
     prefs = await _load_prefs(session, caller)
     prefs.sqlmodel_update(body.model_dump(exclude_unset=True))
-    await session.commit()
+    with report_revocation():
+        await session.commit()
     await publish_invalidation(redis, [caller.account_id], Resource.NOTIFICATION_PREFS)
     return schemas.NotificationPrefs.model_validate(prefs)
 
@@ -44,11 +45,12 @@ async def register_push_token(
         "session_id": caller.session_id,
         "registered_at": get_now(),
     }
-    await session.exec(
-        insert(PushToken)
-        .values(token=body.token, **owner)
-        .on_conflict_do_update(index_elements=["token"], set_=owner)
-    )
+    with report_revocation():
+        await session.exec(
+            insert(PushToken)
+            .values(token=body.token, **owner)
+            .on_conflict_do_update(index_elements=["token"], set_=owner)
+        )
     await session.commit()
 
 

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from favilla.auth.dependencies import CallerDep
+from favilla.auth.dependencies import CallerDep, report_revocation
 from favilla.core.dependencies import RedisDep, SessionDep
 from favilla.core.errors import document_errors
 from favilla.notifications.events import Resource, publish_invalidation
@@ -19,7 +19,8 @@ async def update_profile(
     body: schemas.ProfileUpdate, caller: CallerDep, session: SessionDep, redis: RedisDep
 ) -> schemas.Profile:
     """Change the given fields. The changes show at once and are queued for the back office."""
-    await service.edit_profile(session, caller.account_id, body)
+    with report_revocation():
+        await service.edit_profile(session, caller.account_id, body)
     await session.commit()
     await publish_invalidation(redis, [caller.account_id], Resource.PROFILE)
     return await service.load_profile(session, caller.account_id)

@@ -1,4 +1,4 @@
-"""Imports in their own processes. A lock or a named pipe stops them at a known step."""
+"""Imports that are killed, race or take long. A lock or a named pipe stops them at a known step."""
 
 import asyncio
 import os
@@ -6,10 +6,14 @@ import sys
 from pathlib import Path
 
 import pytest
+from sqlalchemy import text
 
 from dev.server.processes import wait_until
+from favilla.backoffice.http.dependencies import MAX_CONCURRENT_REQUESTS
 from favilla.backoffice.sql import acquire_publishing_lock
-from tests.backoffice.rows import BILL_HEADER, BILL_LINE, PDF
+from favilla.core.database import POOL_SIZE
+from tests.backoffice.rows import BILL_HEADER, BILL_LINE, PDF, build_bill
+from tests.support.locks import wait_until_blocked
 
 pytestmark = pytest.mark.commits
 
@@ -33,14 +37,6 @@ def start_import(supply, environment, tmp_path):
         )
 
     return start_import
-
-
-async def wait_until_blocked(query, process_count):
-    blocked = """SELECT pid FROM pg_stat_activity
-        WHERE datname = current_database() AND wait_event_type = 'Lock'"""
-    async with asyncio.timeout(120):
-        while len(await query(blocked)) < process_count:  # noqa: ASYNC110
-            await asyncio.sleep(0.05)
 
 
 @pytest.fixture
@@ -76,14 +72,14 @@ async def test_killed_import_can_be_run_again(start_import, query):
 
 
 async def test_two_imports_in_opposite_order_neither_deadlock_nor_duplicate(
-    start_import, session, query
+    start_import, session, database, query
 ):
     await acquire_publishing_lock(session)
     processes = [
         await start_import(range(BILL_COUNT)),
         await start_import(range(BILL_COUNT - 1, -1, -1)),
     ]
-    await wait_until_blocked(query, 2)
+    await wait_until_blocked(database, 2)
 
     await session.rollback()
 
@@ -102,13 +98,41 @@ async def test_import_that_fails_while_storing_pdfs_publishes_nothing(
 
 
 async def test_pdf_that_changes_after_its_check_stops_the_import(
-    start_import, session, query, tmp_path
+    start_import, session, database, query, tmp_path
 ):
     await acquire_publishing_lock(session)
     process = await start_import(range(BILL_COUNT))
-    await wait_until_blocked(query, 1)
+    await wait_until_blocked(database, 1)
 
     (tmp_path / "bill.pdf").write_bytes(b"not a PDF")
     await session.rollback()
 
     assert (await process.wait(), await query(COUNTS)) == (1, [(0, 0, 0)])
+
+
+async def test_batches_that_wait_for_an_import_leave_connections_to_customers(
+    supply, session, publish, database, client
+):
+    await acquire_publishing_lock(session)
+    batches = asyncio.gather(*(publish("bills", build_bill()) for _ in range(POOL_SIZE)))
+    await wait_until_blocked(database, MAX_CONCURRENT_REQUESTS)
+
+    response = await client.patch("/profile", json={"phone": "123456"})
+
+    await session.rollback()
+    await batches
+    assert response.status_code == 200
+
+
+async def test_only_a_customers_write_stops_waiting_for_an_import(
+    supply, session, backoffice, database, client
+):
+    await acquire_publishing_lock(session)
+    await session.exec(text("SELECT FROM account FOR UPDATE"))
+    batch = asyncio.create_task(backoffice.post("/bills", json=[build_bill()]))
+    await wait_until_blocked(database, 1)
+
+    response = await client.patch("/profile", json={"language": "en"})
+
+    await session.rollback()
+    assert (response.status_code, (await batch).status_code) == (503, 200)

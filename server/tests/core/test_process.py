@@ -10,6 +10,7 @@ from sqlalchemy import text
 
 from dev.server.processes import find_free_port, is_port_open, run_api, wait_until
 from tests.support.factories import PASSWORD, build_headers, build_token
+from tests.support.locks import wait_until_blocked
 
 pytestmark = pytest.mark.commits
 
@@ -57,12 +58,10 @@ async def test_log_is_json_and_holds_no_secret(process, client, auth_session):
     assert [secret for secret in secrets if secret in log] == []
 
 
-async def test_request_in_flight_finishes_after_sigterm(process, port, client, session):
+async def test_request_in_flight_finishes_after_sigterm(process, port, client, session, database):
     await session.exec(text("LOCK TABLE bill"))
     request = asyncio.create_task(client.get("/bills"))
-    blocked_query = text("SELECT 1 FROM pg_locks WHERE relation = 'bill'::regclass AND NOT granted")
-    while not await session.scalar(blocked_query) and not request.done():
-        pass
+    await wait_until_blocked(database)
 
     process.terminate()
     await asyncio.to_thread(wait_until, lambda: not is_port_open(port))

@@ -132,3 +132,12 @@ async def test_earlier_self_reading_is_a_minimum_until_the_supplier_has_a_later_
     )
 
     assert (await submit(1400)).status_code == expected
+
+
+async def test_replaced_meter_starts_again_from_the_suppliers_value(submit, session, supply):
+    submitted_at = datetime(2026, 12, 10, tzinfo=UTC)
+    await create_self_reading(session, supply, value=99_950, submitted_at=submitted_at)
+    supply.sqlmodel_update({"last_meter_value": 0, "last_meter_date": date(2026, 12, 20)})
+    await session.commit()
+
+    assert (await submit(35)).status_code == 200
