@@ -55,8 +55,10 @@ DateOrInstant = Annotated[
     AfterValidator(_convert_to_instant),
 ]
 Cents = Annotated[int, Field(strict=True, ge=-MAX_CENTS, le=MAX_CENTS)]
-SignedQuantity = Annotated[Decimal, Field(max_digits=12, decimal_places=3)]
-Quantity = Annotated[Decimal, Field(ge=0, max_digits=12, decimal_places=3)]
+# `decimal_places` ignores trailing zeros, of which PostgreSQL accepts only so many.
+_WITHOUT_TRAILING_ZEROS = AfterValidator(lambda value: value.normalize())
+SignedQuantity = Annotated[Decimal, Field(max_digits=12, decimal_places=3), _WITHOUT_TRAILING_ZEROS]
+Quantity = Annotated[Decimal, Field(ge=0, max_digits=12, decimal_places=3), _WITHOUT_TRAILING_ZEROS]
 Reference = Annotated[str, limit_line(MAX_CODE_LENGTH)]
 ShortText = Annotated[str, limit_line(140)]
 MessageBody = Annotated[

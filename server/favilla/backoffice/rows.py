@@ -93,6 +93,11 @@ def _sort_lines(lines: list[BillLineRow]) -> list[BillLineRow]:
     return [lines_by_kind[kind] for kind in BillLineKind if kind in lines_by_kind]
 
 
+BillLines = Annotated[
+    list[BillLineRow], Field(max_length=len(BillLineKind)), AfterValidator(_sort_lines)
+]
+
+
 def _convert_to_stored_status(status: BillStatus) -> BillStatus:
     return BillStatus.UNPAID if status is BillStatus.OVERDUE else status
 
@@ -111,7 +116,7 @@ class BillRow(Row):
     paid_at: DateOrInstant | None = None
     consumption_qty: SignedQuantity | None = None
     consumption_source: ReadingSource | None = None
-    lines: Annotated[list[BillLineRow], AfterValidator(_sort_lines)] | None = None
+    lines: BillLines | None = None
     pagopa_notice_number: NoticeNumber | None = None
     pagopa_creditor_code: VatNumber | None = None
     transfer_payee: ShortText | None = None

@@ -92,3 +92,19 @@ async def test_text_that_the_database_cannot_store_is_refused(backoffice, number
     )
 
     assert response.json()["errors"][0]["field"] == "number"
+
+
+@pytest.mark.parametrize(
+    ("content", "content_type", "cause"),
+    [
+        (b'[{"title" 1}]', "application/json", "invalid JSON at character 10"),
+        ('["Forlì"]'.encode("cp1252"), "application/json", "can't decode byte 0xec in position 6"),
+        (b"[]", "application/x-www-form-urlencoded", "lacks Content-Type: application/json"),
+    ],
+)
+async def test_unreadable_body_is_refused_with_its_cause(backoffice, content, content_type, cause):
+    response = await backoffice.post(
+        "/messages", content=content, headers={"Content-Type": content_type}
+    )
+
+    assert cause in response.json()["errors"][0]["message"]

@@ -9,6 +9,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import ConfigDict, Field
 from pydantic.alias_generators import to_camel
+from starlette.exceptions import HTTPException
 
 from favilla.backoffice.errors import (
     NotFoundError,
@@ -32,7 +33,7 @@ class Rejection(Schema):
 
 
 class RejectionBody(ErrorBody):
-    """`errors` is absent when the body or the cursor cannot be decoded at all."""
+    """`errors` is absent when the cursor cannot be decoded."""
 
     model_config = ConfigDict(json_schema_serialization_defaults_required=False)
 
@@ -60,6 +61,11 @@ def add_backoffice_error_handlers(app: FastAPI) -> None:
             ]
         )
 
+    @app.exception_handler(400)
+    async def handle_undecodable_body(_: Request, error: HTTPException) -> Response:
+        message = f"the body cannot be decoded: {error.__cause__ or error.detail}"
+        return _build_response([Rejection(message=escape_unprintable(message))])
+
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> Response:
         entries = error.errors()[:MAX_REPORTED_ERRORS]
@@ -67,8 +73,11 @@ def add_backoffice_error_handlers(app: FastAPI) -> None:
 
 
 def _convert_validation_error(entry: Mapping[str, Any]) -> Rejection:
-    # The location of a syntax error is an offset in the text, not a row.
-    path = [] if entry["type"] == "json_invalid" else list(entry["loc"][1:])
+    path = list(entry["loc"][1:])
+    if entry["type"] == "json_invalid":
+        return Rejection(message=f"invalid JSON at character {path[0]}: {entry['ctx']['error']}")
+    if isinstance(entry["input"], bytes):
+        return Rejection(message="the request lacks Content-Type: application/json")
     row = path.pop(0) if path and isinstance(path[0], int) else None
     return Rejection(
         row=row,
