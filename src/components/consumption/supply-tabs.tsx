@@ -10,7 +10,7 @@ import { OptionSheet } from '@/src/components/ui/option-sheet';
 import { SegmentedControl } from '@/src/components/ui/segmented-control';
 import { Text } from '@/src/components/ui/text';
 import { COMMODITIES, formatPointCode, UNITS } from '@/src/domain/sites';
-import { useFormatters } from '@/src/hooks/use-language';
+import { useSupplyStatusLabel } from '@/src/hooks/use-supply-status-label';
 
 type SupplyTabsProps = {
 	/** The supplies of one site, active first. */
@@ -22,7 +22,7 @@ type SupplyTabsProps = {
 /** Selects a commodity, then one of its supplies when the site has several. */
 export function SupplyTabs({ supplies, selectedSupply, onSelect }: SupplyTabsProps) {
 	const { t } = useTranslation();
-	const { formatDate } = useFormatters();
+	const describeStatus = useSupplyStatusLabel();
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
 	const { commodity: selectedCommodity } = selectedSupply;
 	const siblings = supplies.filter((supply) => supply.commodity === selectedCommodity);
@@ -41,12 +41,6 @@ export function SupplyTabs({ supplies, selectedSupply, onSelect }: SupplyTabsPro
 			selectedIconColor: commodity,
 		};
 	});
-
-	function describeStatus({ status, endDate }: Supply): string {
-		return status === 'closed' && endDate !== null
-			? t('consumption.closedOn', { date: formatDate(endDate) })
-			: t(`common.supplyStatus.${status}`);
-	}
 
 	return (
 		<>

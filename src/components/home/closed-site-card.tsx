@@ -7,11 +7,11 @@ import { RowGroup } from '@/src/components/ui/card';
 import { IconCircle } from '@/src/components/ui/icon';
 import { PressableRow, Row } from '@/src/components/ui/row';
 import type { Site } from '@/src/domain/sites';
-import { useFormatters } from '@/src/hooks/use-language';
+import { useSupplyStatusLabel } from '@/src/hooks/use-supply-status-label';
 
 export function ClosedSiteCard({ site }: { site: Site }) {
 	const { t } = useTranslation();
-	const { formatDate } = useFormatters();
+	const describeStatus = useSupplyStatusLabel();
 
 	return (
 		<RowGroup>
@@ -20,17 +20,13 @@ export function ClosedSiteCard({ site }: { site: Site }) {
 				title={t('home.closedSite.title')}
 				subtitle={t('home.closedSite.message')}
 			/>
-			{site.supplies.map(({ id, commodity, endDate }) => (
+			{site.supplies.map((supply) => (
 				<PressableRow
-					key={id}
-					leading={<CommodityIcon commodity={commodity} />}
-					title={t(`common.commodity.${commodity}`)}
-					subtitle={
-						endDate === null
-							? t('common.supplyStatus.closed')
-							: t('consumption.closedOn', { date: formatDate(endDate) })
-					}
-					onPress={() => router.navigate(`/consumption?supplyId=${id}`)}
+					key={supply.id}
+					leading={<CommodityIcon commodity={supply.commodity} />}
+					title={t(`common.commodity.${supply.commodity}`)}
+					subtitle={describeStatus(supply)}
+					onPress={() => router.navigate(`/consumption?supplyId=${supply.id}`)}
 				/>
 			))}
 		</RowGroup>
