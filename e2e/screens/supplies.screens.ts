@@ -44,7 +44,7 @@ captureScreens('Supply detail with nothing cached', async ({ page, strings, capt
 
 	await page.route(`${API_URL}/supplies?*`, (route) => route.fulfill({ status: 503 }));
 	await page.reload();
-	await expect(page.getByText(strings.common.loadFailed)).toBeVisible();
+	await expect(page.getByRole('heading', { name: strings.common.loadFailed })).toBeVisible();
 	await capture('supply-error');
 });
 

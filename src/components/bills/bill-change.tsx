@@ -20,6 +20,7 @@ import type { BillWithSupply } from '@/src/domain/bill-filters';
 import { UNITS } from '@/src/domain/sites';
 import { useBillHistory } from '@/src/hooks/use-bill-history';
 import { useBillWording } from '@/src/hooks/use-bill-wording';
+import { useIsTextLarge } from '@/src/hooks/use-is-text-large';
 import { useFormatters } from '@/src/hooks/use-language';
 
 import { ReceiptRow } from './receipt-row';
@@ -29,6 +30,7 @@ type ComparisonProps = { comparison: BillComparison; unit: Unit };
 function ChangeHeadline({ comparison, unit }: ComparisonProps) {
 	const { t } = useTranslation();
 	const { formatMoney, formatQuantity } = useFormatters();
+	const isTextLarge = useIsTextLarge();
 	const { baseKind, base, current, differenceCents, mainCause, isEstimated } = comparison;
 	const direction = getDirection(differenceCents);
 	const { icon, tone } = TREND_STYLES[direction];
@@ -42,7 +44,7 @@ function ChangeHeadline({ comparison, unit }: ComparisonProps) {
 	return (
 		<View accessible className="gap-2 p-4">
 			<View className="flex-row items-center gap-3">
-				<IconCircle icon={icon} tone={tone} />
+				{!isTextLarge && <IconCircle icon={icon} tone={tone} />}
 				<Text weight="semibold" className="flex-1">
 					{t(`bills.change.${baseKind}.${direction}`, {
 						amount: formatMoney(Math.abs(differenceCents)),

@@ -28,7 +28,7 @@ export function BillPdfActions({ bill }: { bill: Bill }) {
 					isDisabled={!isOnline}
 					isBusy={pendingAction === 'download'}
 					onPress={() => startAction('download')}
-					className="grow-[4]"
+					className="max-w-full grow-[4]"
 				/>
 				<Button
 					variant="secondary"

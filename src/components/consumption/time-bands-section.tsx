@@ -13,6 +13,7 @@ import type { ColorName } from '@/src/theme/colors';
 import { useColors } from '@/src/theme/theme-context';
 import { capitalize } from '@/src/utils/formatters';
 
+const LINE_CLASS_NAME = 'flex-row flex-wrap justify-between gap-x-3';
 const BAND_COLORS: Record<TimeBand, ColorName> = {
 	f1: 'accent',
 	f2: 'electricityFill',
@@ -44,24 +45,26 @@ export function TimeBandsSection({ reading }: { reading: Reading | undefined }) 
 					}))}
 				/>
 				{shares.map(({ band, quantity, percent }) => (
-					<View key={band} accessible>
-						<View className="flex-row items-center gap-3">
-							<View
-								className="h-3 w-3 rounded-full"
-								style={{ backgroundColor: colors[BAND_COLORS[band]] }}
-							/>
-							<Text weight="medium" className="min-w-0 flex-1">
-								{t(`consumption.timeBands.${band}.name`)}
-							</Text>
-							<Text weight="semibold">{`${percent}%`}</Text>
-						</View>
-						<View className="flex-row flex-wrap justify-between gap-x-3 pl-6">
-							<Text variant="caption" color="muted" className="shrink">
-								{t(`consumption.timeBands.${band}.hours`)}
-							</Text>
-							<Text variant="caption" color="muted">
-								{formatValue(quantity)}
-							</Text>
+					<View key={band} accessible className="flex-row gap-3">
+						<View
+							className="mt-1 h-3 w-3 rounded-full"
+							style={{ backgroundColor: colors[BAND_COLORS[band]] }}
+						/>
+						<View className="flex-1">
+							<View className={LINE_CLASS_NAME}>
+								<Text weight="medium" className="shrink">
+									{t(`consumption.timeBands.${band}.name`)}
+								</Text>
+								<Text weight="semibold">{`${percent}%`}</Text>
+							</View>
+							<View className={LINE_CLASS_NAME}>
+								<Text variant="caption" color="muted" className="shrink">
+									{t(`consumption.timeBands.${band}.hours`)}
+								</Text>
+								<Text variant="caption" color="muted">
+									{formatValue(quantity)}
+								</Text>
+							</View>
 						</View>
 					</View>
 				))}

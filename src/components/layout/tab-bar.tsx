@@ -1,7 +1,9 @@
+import { clsx } from 'clsx';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/src/components/ui/text';
+import { useIsTextLarge } from '@/src/hooks/use-is-text-large';
 import { playSelectionHaptic } from '@/src/services/haptics';
 import { useColors } from '@/src/theme/theme-context';
 
@@ -11,6 +13,7 @@ const MAX_FONT_SCALE = 1.15;
 /** Sizes each tab by its label: equal widths would truncate "Consumption" on a narrow phone. */
 export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: BottomTabBarProps) {
 	const colors = useColors();
+	const isTextLarge = useIsTextLarge();
 
 	return (
 		<View
@@ -38,7 +41,10 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
 							});
 							if (!isSelected) navigateToTab(route.key);
 						}}
-						className="min-w-[18.5%] grow flex-col-reverse items-center justify-end gap-0.5 pb-2 pt-2.5 active:opacity-70"
+						className={clsx(
+							'grow flex-col-reverse items-center justify-end gap-0.5 pb-2 pt-2.5 active:opacity-70',
+							isTextLarge ? 'min-w-11' : 'min-w-[18.5%]'
+						)}
 					>
 						{/* The title precedes the badge in the tree, as it does in the label. */}
 						<Text

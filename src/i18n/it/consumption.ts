@@ -16,7 +16,7 @@ export const consumption: typeof en.consumption = {
 	chart: {
 		label: 'Grafico mensile',
 		average: 'Media {{value}}',
-		lastYear: 'Anno precedente',
+		lastYear: 'Anno prec.',
 		partial: 'parziale',
 		estimated: 'stima',
 		lastYearValue: 'anno precedente {{value}}',
@@ -67,9 +67,9 @@ export const consumption: typeof en.consumption = {
 	},
 	timeBands: {
 		title: 'Fasce orarie',
-		f1: { name: 'F1 · Punta', hours: 'Lun–ven 8–19' },
+		f1: { name: 'F1 · Ore di punta', hours: 'Lun–ven 8–19' },
 		f2: {
-			name: 'F2 · Intermedia',
+			name: 'F2 · Ore intermedie',
 			hours: 'Lun–ven 7–8 e 19–23\nSabato 7–23',
 		},
 		f3: { name: 'F3 · Fuori punta', hours: 'Notte, domenica e festivi' },
