@@ -116,11 +116,13 @@ _BILLS = Kind(
     key_expression="supply_id, (merged).number, date_part('year', (merged).issue_date)",
     reference_checks=KNOWN_SUPPLY,
     checks=[
+        # The range reads only the numbers with a leading zero from the index.
         Check(
             "number",
             LOST_ZEROS_MESSAGE,
             """outcome = 'created' AND (merged).number ~ '^[1-9][0-9]*$' AND EXISTS (
                 SELECT FROM bill WHERE bill.supply_id = merged_row.supply_id
+                    AND number >= '0' AND number < '1'
                     AND issue_year = date_part('year', (merged).issue_date)
                     AND ltrim(number, '0') = (merged).number
             )""",
