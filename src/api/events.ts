@@ -8,8 +8,8 @@ type EventSubscription = {
 	createSocket: () => WebSocket;
 	token: string;
 	onInvalidate: (resources: string[]) => void;
-	/** Called on each connection. The server sends no event for a change made before it. */
-	onReady: () => void;
+	/** Called when the socket is ready after an interruption, during which events were lost. */
+	onReconnect: () => void;
 	onUnauthorized: () => void;
 };
 
@@ -28,9 +28,9 @@ export function subscribeToEvents(subscription: EventSubscription): () => void {
 	function handleFrame(frame: ServerFrame) {
 		if (frame.type === 'invalidate') {
 			subscription.onInvalidate(frame.resources);
-		} else if (frame.type === 'ready') {
+		} else if (frame.type === 'ready' && failureCount > 0) {
 			failureCount = 0;
-			subscription.onReady();
+			subscription.onReconnect();
 		}
 	}
 

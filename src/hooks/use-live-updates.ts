@@ -45,7 +45,7 @@ export function useLiveUpdates(token: string): void {
 			token,
 			onInvalidate: (resources) =>
 				resources.forEach((name) => refetchChangedQueries(queryClient, [name])),
-			onReady: () => refetchChangedQueries(queryClient),
+			onReconnect: () => refetchChangedQueries(queryClient),
 			onUnauthorized: () => void expireSession(services),
 		});
 	}, [isActive, queryClient, services, token]);

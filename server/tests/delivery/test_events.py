@@ -65,6 +65,16 @@ async def test_the_last_of_many_accounts_gets_its_invalidation(websocket, redis,
     assert await receive_json(websocket) == BILLS_INVALIDATION
 
 
+async def test_a_change_just_before_the_connection_is_replayed(
+    websocket, port, auth_session, redis
+):
+    await publish_invalidation(redis, [auth_session.account_id], Resource.BILLS)
+    await receive_json(websocket)
+
+    async with open_events(port, auth_session) as later_websocket:
+        assert await receive_json(later_websocket) == BILLS_INVALIDATION
+
+
 @pytest.mark.parametrize("first_frame", [json.dumps({"token": "forged"}), "{}", "text", b"\x00"])
 async def test_a_bad_first_frame_closes_with_4401(port, first_frame):
     async with connect_events(port) as websocket:

@@ -8,7 +8,7 @@ function subscribe() {
 		createSocket,
 		token: 'token',
 		onInvalidate: jest.fn(),
-		onReady: jest.fn(),
+		onReconnect: jest.fn(),
 		onUnauthorized: jest.fn(),
 	});
 	const getSocket = () => createSocket.mock.results.at(-1).value;
