@@ -135,7 +135,7 @@ describe('Register', () => {
 		const app = await renderFilledForm();
 		await act(() => usePreferencesStore.setState({ language: 'it' }));
 
-		await pressButton('Crea account');
+		await pressButton('Crea l’account');
 
 		expect(JSON.parse(app.api.mock.history.post[0].data)).toEqual({
 			customerCode: '00100001',
