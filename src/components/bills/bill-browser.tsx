@@ -1,4 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -35,9 +36,11 @@ export function BillBrowser({ bills, supplies, refreshError, olderBillsState }: 
 	const { t } = useTranslation();
 	const today = useToday();
 	const [filters, changeFilters] = useBillFilters();
+	// The controls show a change first, and the rows follow in a render that a tap can interrupt.
+	const listFilters = useDeferredValue(filters);
 	const sites = groupSites(supplies);
-	const entries = filterBills(bills, supplies, filters, today);
-	const olderMatchesState = matchesOnlyOutstanding(filters) ? 'loaded' : olderBillsState;
+	const entries = filterBills(bills, supplies, listFilters, today);
+	const olderMatchesState = matchesOnlyOutstanding(listFilters) ? 'loaded' : olderBillsState;
 
 	const noMatchState = (
 		<EmptyState
@@ -64,7 +67,7 @@ export function BillBrowser({ bills, supplies, refreshError, olderBillsState }: 
 				sections={groupBillSections(entries, {
 					isHistoryComplete: olderMatchesState === 'loaded',
 				})}
-				filters={filters}
+				filters={listFilters}
 				isStreetShown={sites.length > 1}
 				header={<RefreshFailedNotice error={refreshError} className="mt-2" />}
 				emptyState={olderMatchesState === 'loading' ? null : noMatchState}
