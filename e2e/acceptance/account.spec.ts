@@ -54,6 +54,7 @@ test('an invalid phone is refused inline, and a valid one persists after a relau
 	await submitForm(page, { Phone: '+393331234567' }, 'Save');
 	await expect(page.getByText('Changes saved')).toBeVisible();
 	expect(savedBodies).toEqual([{ phone: '+393331234567' }]);
+	await expect(page).toHaveURL('/profile');
 
 	await page.reload();
 	await page.getByRole('button', { name: 'Contact details' }).click();
