@@ -1,5 +1,7 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
+import { appendOlderBills } from '@/src/domain/bill-history';
+
 import {
 	type Bill,
 	getNotificationPrefs,
@@ -66,10 +68,9 @@ async function fetchRecentBills(): Promise<RecentBills> {
 		listBills({ query: { limit: PAGE_SIZE } }),
 		fetchAllPages((query) => listBills({ query: { ...query, outstanding: true } })),
 	]);
-	const newestIds = new Set(newestPage.items.map((bill) => bill.id));
 
 	return {
-		items: [...newestPage.items, ...outstandingBills.filter((bill) => !newestIds.has(bill.id))],
+		items: appendOlderBills(newestPage.items, outstandingBills),
 		olderCursor: newestPage.nextCursor,
 	};
 }

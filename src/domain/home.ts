@@ -1,5 +1,6 @@
 import type { Bill, SelfReading, Supply } from '@/src/api/generated';
 
+import type { BillWithSupply } from './bill-filters';
 import { getOutstandingCents, isOutstanding, isPastDue } from './bill-status';
 import type { CalendarDate } from './calendar';
 import { getPriceTerms } from './price-terms';
@@ -15,10 +16,7 @@ export type HomePrompt = {
 };
 
 /** Returns the site's last issued bill. Of several issued on one day, the one with most to pay. */
-export function findLatestBill(
-	bills: readonly Bill[],
-	site: Site
-): { bill: Bill; supply: Supply } | undefined {
+export function findLatestBill(bills: readonly Bill[], site: Site): BillWithSupply | undefined {
 	const suppliesById = new Map(site.supplies.map((supply) => [supply.id, supply]));
 
 	return bills

@@ -2,15 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 
 import { createOlderBillsQuery } from '@/src/api/bills';
 import type { Bill } from '@/src/api/generated';
+import { appendOlderBills } from '@/src/domain/bill-history';
 
 import { type Resource, useBills } from './use-account-data';
 
 export type OlderBillsState = 'loaded' | 'loading' | 'unavailable';
-
-function appendOlderBills(recentBills: Bill[], olderBills: Bill[] = []): Bill[] {
-	const recentIds = new Set(recentBills.map((bill) => bill.id));
-	return [...recentBills, ...olderBills.filter((bill) => !recentIds.has(bill.id))];
-}
 
 /** Returns the synced bills at once, and appends the older ones when the server has sent them. */
 export function useBillHistory({ shouldFetchOlder = true } = {}): {
